@@ -1,0 +1,30 @@
+import { createSplinePath, type Point } from "../../toolkit";
+
+function parsePoints(coordinates: string): Point[] {
+  return coordinates.split(",").map((pair) => {
+    const [x, y] = pair.trim().split(/\s+/).map(Number);
+    return [x, y];
+  });
+}
+
+/** Returns a spline through `coordinates`, written "x y, x y; x y". A semicolon makes the point before it a corner. */
+export function createCurve(coordinates: string): string {
+  const runs = coordinates.split(";").map(parsePoints);
+  const segments = runs.map((points, index) => {
+    if (index === 0) return createSplinePath(points);
+    return createSplinePath([...runs[index - 1].slice(-1), ...points]).replace("M", "L");
+  });
+  return segments.join("");
+}
+
+/** Returns a closed `createCurve`. If `coordinates` has a corner, its first and last points are corners too. */
+export function createContour(coordinates: string): string {
+  if (coordinates.includes(";")) return `${createCurve(coordinates)}Z`;
+  return createSplinePath(parsePoints(coordinates), true);
+}
+
+/** Returns the point at `distance` from `origin`, with `angleDeg` clockwise from the positive x axis. */
+export function offsetPoint(origin: { x: number; y: number }, angleDeg: number, distance: number): Point {
+  const angle = (angleDeg * Math.PI) / 180;
+  return [origin.x + Math.cos(angle) * distance, origin.y + Math.sin(angle) * distance];
+}

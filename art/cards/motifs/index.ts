@@ -1,0 +1,4 @@
+export * from "./animals";
+export * from "./curves";
+export * from "./landscape";
+export * from "./patterns";
