@@ -24,13 +24,10 @@ type AppVariantName = keyof typeof APP_VARIANTS;
 const BACKGROUND_COLOR = "#1C3557";
 
 // Android uses the file's base name as `fontFamily` and iOS the PostScript name; the two are equal.
-const FONT_FILES = [
-  "./assets/fonts/ShipporiMincho-Medium.ttf",
-  "./assets/fonts/ShipporiMincho-Bold.ttf",
-  "./assets/fonts/KleeOne-Regular.ttf",
-];
+const PRINT_FONTS = ["./assets/fonts/ShipporiMincho-Medium.ttf", "./assets/fonts/ShipporiMincho-Bold.ttf"];
+const HANDWRITING_FONT = "./assets/fonts/KleeOne-Regular.ttf";
 
-/** The union of the privacy manifests in the native dependencies, and the App Group file access. */
+/** The union of the privacy manifests in the native dependencies. */
 const REQUIRED_REASON_APIS = {
   NSPrivacyAccessedAPICategoryDiskSpace: ["85F4.1", "E174.1"],
   NSPrivacyAccessedAPICategoryFileTimestamp: ["0A2A.1", "3B52.1", "C617.1"],
@@ -44,6 +41,12 @@ function readAppVariantName(): AppVariantName {
     throw new Error(`APP_VARIANT must be "development" or "production", received "${variantName}"`);
   }
   return variantName;
+}
+
+/** Derives Android's build number from `version`, so that every store update has a new version. */
+function computeVersionCode(): number {
+  const [major, minor, patch] = version.split(".").map(Number);
+  return major * 1_000_000 + minor * 1_000 + patch;
 }
 
 export default function createAppConfig(): ExpoConfig {
@@ -80,6 +83,7 @@ export default function createAppConfig(): ExpoConfig {
     },
     android: {
       package: variant.applicationId,
+      versionCode: computeVersionCode(),
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: variant.adaptiveForeground,
@@ -96,7 +100,7 @@ export default function createAppConfig(): ExpoConfig {
     },
     plugins: [
       ["expo-router", { root: "src/app" }],
-      ["expo-font", { fonts: FONT_FILES }],
+      ["expo-font", { fonts: [...PRINT_FONTS, HANDWRITING_FONT] }],
       [
         "expo-splash-screen",
         { image: "./assets/icons/splash.png", imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
@@ -108,6 +112,8 @@ export default function createAppConfig(): ExpoConfig {
       // With both variants installed, the development server's QR code must open the development one.
       ["expo-dev-client", { addGeneratedScheme: variantName === "development" }],
       "@bacons/apple-targets",
+      ["./plugins/withWidgetFonts.ts", { fonts: PRINT_FONTS }],
+      ["./plugins/withDevelopmentRegion.ts", { language: "ja" }],
       ["./plugins/withAsyncStorageSize.ts", { sizeMegabytes: 64 }],
       "./plugins/withoutDataExtraction.ts",
       "./plugins/withoutReleaseInternetPermission.ts",
