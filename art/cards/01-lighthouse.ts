@@ -170,7 +170,7 @@ function drawHeadland(random: Random): Layer {
       ),
     ),
     drawRock(random, createContour("22 560; 34 524; 52 508; 66 530; 80 562"), INK.brown, INK.night),
-    drawFoam(random, createCurve("0 566, 40 562, 90 570, 130 596, 200 606"), 15),
+    drawFoam(random, createCurve("4 566, 30 562, 60 565, 108 560"), 10),
     drawDistantBird({ x: 96, y: 240 }, INK.white),
     drawDistantBird({ x: 136, y: 266, scale: 0.7, rotationDeg: 14 }, INK.white),
   ];

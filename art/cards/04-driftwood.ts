@@ -22,7 +22,17 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import { createContour, createCurve, drawFoam, drawHatching, drawStreaks, offsetPoint } from "./motifs";
+import {
+  createContour,
+  createCurve,
+  createScallopedPath,
+  drawCloud,
+  drawFoam,
+  drawHatching,
+  drawStreaks,
+  drawSwell,
+  offsetPoint,
+} from "./motifs";
 
 interface Limb {
   spine: string;
@@ -31,64 +41,102 @@ interface Limb {
 
 /** Back-to-front order; the last limb is the trunk. */
 const LIMBS: Limb[] = [
-  { spine: "226 376, 270 350, 306 296, 348 270, 372 226", widths: [34, 24, 16, 10, 3] },
-  { spine: "306 298, 298 262, 312 226", widths: [12, 8, 2] },
-  { spine: "190 240, 150 212, 138 168, 108 140", widths: [18, 13, 9, 2] },
-  { spine: "150 430, 112 376, 70 352, 52 312", widths: [34, 20, 13, 6] },
-  { spine: "160 450, 240 462, 300 490, 366 486", widths: [40, 26, 15, 4] },
-  {
-    spine: "-40 540, 60 496, 150 440, 210 380, 212 310, 192 244, 206 180, 236 156, 276 152",
-    widths: [104, 86, 66, 42, 26, 15, 7],
-  },
+  { spine: "262 388, 284 330, 268 282, 284 232, 270 196", widths: [44, 26, 17, 10, 1] },
+  { spine: "276 300, 244 270, 238 236", widths: [13, 9, 1] },
+  { spine: "262 388, 314 346, 338 300, 372 278, 380 244", widths: [48, 28, 16, 9, 1] },
+  { spine: "262 392, 320 392, 356 370, 396 376", widths: [46, 26, 13, 1] },
+  { spine: "258 394, 300 428, 340 436, 372 466", widths: [46, 25, 13, 2] },
+  { spine: "132 452, 112 404, 118 368, 102 340", widths: [44, 24, 17, 13] },
+  { spine: "52 502, 110 466, 170 446, 230 408, 284 376, 318 344", widths: [84, 78, 68, 66, 62, 20] },
 ];
 const WOOD_COLOR = mixInks(INK.paper, INK.gray, 0.16);
 
 function drawDawnBeach(random: Random): Layer {
-  const shoreline = createCurve("-10 350, 70 346, 150 362, 260 372, 330 398, 410 408");
+  const shoreline = createCurve("-10 330, 60 312, 140 316, 230 288, 320 284, 410 258");
+  const hazeColor = mixInks(INK.lavender, INK.slate, 0.4);
   return [
-    drawBand(0, 270, [
-      [0, mixInks(INK.violet, INK.blue, 0.5)],
-      [0.45, INK.lavender],
-      [0.8, INK.pink],
+    drawBand(0, 172, [
+      [0, hazeColor],
+      [0.5, INK.pink],
       [1, INK.moon],
     ]),
-    drawStreaks(random, { top: 60, bottom: 220 }, 12, 190, mixInks(INK.pink, INK.lavender, 0.25)),
+    drawCloud(random, createCurve("150 170, 220 130, 290 116, 340 80, 400 76, 450 170"), INK.white, INK.pink),
+    drawStreaks(random, { top: 30, bottom: 110, right: 240 }, 7, 170, mixInks(INK.pink, INK.paper, 0.4)),
     drawShape(
-      createContour("-10 270; -10 232; 30 226, 70 246, 104 250, 150 270"),
-      mixInks(INK.lavender, INK.slate, 0.45),
+      createScallopedPath(random, createCurve("-10 172; -10 132; 30 126, 70 146, 104 150, 150 172"), 50),
+      hazeColor,
     ),
-    drawBand(268, 420, [
+    drawBand(170, 340, [
       [0, INK.indigo],
-      [0.3, INK.blue],
-      [0.8, INK.aqua],
+      [0.35, INK.blue],
+      [0.9, INK.paleBlue],
     ]),
-    drawRipples(random, { top: 274, bottom: 380, right: 400 }, 44, INK.pink),
+    drawRipples(random, { top: 174, bottom: 230, right: 400 }, 30, INK.pink),
+    drawSwell(
+      createCurve("-20 240, 60 226, 150 232, 240 214, 330 218, 420 200"),
+      30,
+      INK.indigo,
+      mixInks(INK.blue, INK.paleBlue, 0.3),
+      INK.paleBlue,
+    ),
+    drawSwell(
+      createCurve("-20 276, 70 268, 150 252, 240 256, 330 238, 420 236"),
+      60,
+      INK.blue,
+      INK.paleBlue,
+      INK.white,
+    ),
     drawShape(
       `${shoreline}V610H-10Z`,
       createGradient([
-        [0, mixInks(INK.brown, INK.lavender, 0.5)],
-        [0.4, mixInks(INK.sand, INK.rust, 0.3)],
-        [1, mixInks(INK.sand, INK.rust, 0.5)],
+        [0, mixInks(INK.bark, INK.violet, 0.4)],
+        [0.45, mixInks(INK.brown, INK.lavender, 0.4)],
+        [1, mixInks(INK.sand, INK.brown, 0.35)],
       ]),
     ),
-    drawFoam(random, shoreline, 10),
+    drawFoam(random, shoreline, 12),
     drawHatching(
-      createCurve("-10 400, 90 404, 200 424, 300 430, 410 452"),
-      createCurve("-10 600, 90 586, 200 610, 300 590, 410 620"),
-      13,
-      [0, 1.4, 0, 1.6, 0, 1],
-      INK.sand,
+      createCurve("-10 356, 90 340, 200 332, 300 312, 410 296"),
+      createCurve("-10 620, 90 596, 200 604, 300 574, 410 570"),
+      14,
+      [0, 1.2, 0, 1.4, 0, 1],
+      mixInks(INK.pink, INK.brown, 0.3),
     ),
-    drawSpecks(random, { top: 420, bottom: 600, right: 400 }, 380, 1, INK.brown),
+    drawSpecks(random, { top: 400, bottom: 600, right: 400 }, 380, 1, INK.bark),
     drawGroup(
-      { opacity: 0.4 },
+      { opacity: 0.5 },
       drawStroke(
-        createCurve("-20 590, 100 528, 200 492, 300 506, 372 494"),
-        [50, 56, 24, 2],
-        mixInks(INK.violet, INK.bark, 0.5),
+        createCurve("40 548, 130 508, 220 462, 300 450, 378 470"),
+        [0, 54, 50, 56, 44, 26, 2],
+        mixInks(INK.violet, INK.night, 0.6),
+      ),
+    ),
+    samplePath(createCurve("130 600, 180 556, 250 534, 300 496"), 11).map(({ x, y, angleDeg, index }) =>
+      drawGroup(
+        { x, y: y + (index % 2) * 7, rotationDeg: angleDeg },
+        drawLine("M0 0h7M0 0l5 -4M0 0l5 4", 0.9, INK.bark),
       ),
     ),
   ];
+}
+
+function drawBrokenEnd(random: Random): Layer {
+  const createRing = (radius: number, roughness: number): string =>
+    createSplinePath(
+      Array.from({ length: 22 }, (_, index) =>
+        offsetPoint({ x: 0, y: 0 }, (index * 360) / 22, radius + random(-roughness, roughness)),
+      ),
+      true,
+    );
+  return drawGroup(
+    { x: 52, y: 502, rotationDeg: 56, scaleY: 0.62 },
+    drawShape(createRing(43, 2.5), INK.sand, 1.6, INK.bark),
+    [36, 30, 24].map((radius) => drawLine(createRing(radius, 1), 0.9, INK.brown)),
+    [20, 95, 170, 250, 310].map((rotationDeg) =>
+      drawGroup({ rotationDeg }, drawStroke("M12 0l14 2l16 -2", [4, 0], INK.bark)),
+    ),
+    drawShape(createRing(17, 3), INK.bark),
+  );
 }
 
 function drawGrain(random: Random, { spine, widths }: Limb): Layer {
@@ -129,8 +177,8 @@ function drawDriftwood(random: Random): Layer {
       drawClipped(outlines[index], drawGrain(random, limb)),
     ]),
     [
-      { x: 128, y: 448, rotationDeg: -35 },
-      { x: 208, y: 330, rotationDeg: 88, scale: 0.55 },
+      { x: 178, y: 436, rotationDeg: -26, scale: 0.9 },
+      { x: 102, y: 340, rotationDeg: -30, scale: 0.3 },
     ].map((transform) =>
       drawGroup(
         transform,
@@ -193,12 +241,13 @@ function drawMorningGlory(transform: Transform): Layer {
 }
 
 export const picture: Picture = {
-  description: "夜明けの砂浜に白くさらされた流木が横たわり、枝先に千鳥がとまっています。",
+  description: "夜明けの砂浜に白くさらされた流木が横たわり、その上に千鳥がとまっています。",
   draw: (random) => [
     drawDawnBeach(random),
     drawDriftwood(random),
-    drawPlover({ x: 246, y: 147, scale: 1.15 }),
-    drawMorningGlory({ x: 352, y: 548 }),
-    drawMorningGlory({ x: 290, y: 572, scale: 0.85, rotationDeg: 30 }),
+    drawBrokenEnd(random),
+    drawPlover({ x: 186, y: 402, scale: 1.15, isMirrored: true }),
+    drawMorningGlory({ x: 372, y: 548 }),
+    drawMorningGlory({ x: 316, y: 576, scale: 0.85, rotationDeg: 30 }),
   ],
 };

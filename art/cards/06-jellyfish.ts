@@ -7,6 +7,7 @@ import {
   drawCircle,
   drawClipped,
   drawGroup,
+  drawLine,
   drawRepeated,
   drawShape,
   drawSpecks,
@@ -44,13 +45,13 @@ function createTrail(random: Random, startX: number, length: number, sway: numbe
 
 function drawOralArm(random: Random, startX: number, length: number, color: string): Layer {
   const spine = createTrail(random, startX, length, 42);
-  const samples = samplePath(spine, 70);
+  const samples = samplePath(spine, 90);
   const createFrill = (side: number): Point[] =>
     samples.map((sample) =>
       offsetPoint(
         sample,
         sample.angleDeg + side * 90,
-        (1.05 - sample.progress) * (sample.index % 2 ? random(11, 18) : random(4, 9)),
+        (1.05 - sample.progress) * (11 + Math.sin(sample.index * 0.9 + side) * 4 + random(-4, 4)),
       ),
     );
   return [
@@ -63,7 +64,19 @@ function drawOralArm(random: Random, startX: number, length: number, color: stri
       0.8,
       INK.white,
     ),
-    drawStroke(spine, [3, 1.5, 0], INK.rose),
+    drawLine(
+      createSplinePath(
+        samples.map((sample) =>
+          offsetPoint(
+            sample,
+            sample.angleDeg + 90,
+            Math.sin(sample.index * 0.7) * random(2, 9) * (1 - sample.progress),
+          ),
+        ),
+      ),
+      0.9,
+      INK.rose,
+    ),
   ];
 }
 
@@ -75,9 +88,9 @@ function drawBell(): Layer {
     drawShape(
       BELL,
       createGradient([
-        [0, INK.white],
-        [0.5, INK.moon, 0.95],
-        [1, INK.peach, 0.88],
+        [0, INK.white, 0.95],
+        [0.45, INK.moon, 0.85],
+        [1, INK.pink, 0.6],
       ]),
       1.2,
       INK.white,
@@ -96,8 +109,8 @@ function drawBell(): Layer {
       samplePath(BELL_RIM, 11).map(({ x, y }) =>
         drawStroke(
           `M${x * 0.08} -77Q${x * 0.95} ${-72 + y} ${x * 0.98} ${y}`,
-          [0, 4.5, 7, 4],
-          mixInks(INK.vermilion, INK.orange, 0.4),
+          [0, 3.5, 6, 1.5],
+          mixInks(INK.vermilion, INK.rust, 0.5),
         ),
       ),
       drawStroke("M-98 -2Q0 -30 98 -2", [0, 1.2, 0], INK.white),
@@ -123,6 +136,14 @@ function drawJellyfish(random: Random, transform: Transform): Layer {
         [1.6, 1, 0.1],
         index % 2 ? INK.peach : INK.rose,
       ),
+    ),
+    drawStroke(
+      "M0 -44V14",
+      [20, 50, 80],
+      createGradient([
+        [0, INK.rose, 0],
+        [1, INK.pink],
+      ]),
     ),
     drawOralArm(random, -34, 270, INK.lavender),
     drawOralArm(random, 34, 300, INK.lavender),

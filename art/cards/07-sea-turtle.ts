@@ -85,7 +85,7 @@ function drawScute(random: Random, coordinates: string): Layer {
 
 function drawTurtle(random: Random): Layer {
   return [
-    drawShape("M-8 116L0 146L8 116Z", SKIN_COLOR, 1),
+    drawShape("M-9 116Q0 158 9 116Z", SKIN_COLOR, 1),
     [false, true].map((isMirrored) => drawGroup({ isMirrored }, drawScaledSkin(random, REAR_FLIPPER, 12))),
     drawScaledSkin(random, FRONT_FLIPPER, 15),
     drawGroup(
@@ -148,13 +148,10 @@ function drawLagoon(random: Random): Layer {
         drawCoralBranch(random, 4, index % 2 ? INK.rose : INK.vermilion),
       ),
     ),
-    [90, 130, 170].map((rotationDeg) =>
-      drawGroup({ x: -4, y: -4, rotationDeg, opacity: 0.5 }, drawCoralBranch(random, 4, INK.indigo)),
-    ),
     drawRepeated(7, (index) =>
       drawSmallFish(
-        { x: 250 + index * 19, y: 520 - index * 13 + random(-20, 20), scale: 0.6, rotationDeg: -40 },
-        INK.blue,
+        { x: 40 + index * 22, y: 100 - index * 9 + random(-24, 24), scale: 0.8, rotationDeg: -30 },
+        INK.yellow,
       ),
     ),
   ];
@@ -165,11 +162,14 @@ export const picture: Picture = {
   draw: (random) => [
     drawLagoon(random),
     drawGroup(
-      { x: 170, y: 368, rotationDeg: 26, scale: 1.08, opacity: 0.35 },
-      [SHELL, HEAD, FRONT_FLIPPER, REAR_FLIPPER].map((part) =>
-        [false, true].map((isMirrored) => drawGroup({ isMirrored }, drawShape(part, INK.teal))),
+      { opacity: 0.35 },
+      drawGroup(
+        { x: 170, y: 368, rotationDeg: 26, scale: 1.08 },
+        [SHELL, HEAD, FRONT_FLIPPER, REAR_FLIPPER].map((part) =>
+          [false, true].map((isMirrored) => drawGroup({ isMirrored }, drawShape(part, INK.teal))),
+        ),
       ),
     ),
-    drawGroup({ x: 184, y: 312, rotationDeg: 26, scale: 1.12 }, drawTurtle(random)),
+    drawGroup({ x: 186, y: 306, rotationDeg: 26, scale: 1.12 }, drawTurtle(random)),
   ],
 };

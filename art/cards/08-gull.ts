@@ -150,7 +150,12 @@ function drawGull(): Layer {
         ],
         105,
       ),
-      1.2,
+    ),
+    drawStroke(
+      createCurve(
+        "284 365, 224 376, 166 366, 122 342, 96 318, 74 310, 66 300, 78 280, 102 274, 130 286, 176 296, 236 312, 296 340",
+      ),
+      [0, 2, 1.2, 1, 1.2, 1.4, 0.3],
     ),
     drawHatching("M124 326q16 14 34 20", "M230 356q16 2 34 -2", 6, [0, 0.8, 0], INK.gray),
     drawWing({ x: 190, y: 310, rotationDeg: 9, scale: 1.02 }, MANTLE_COLOR),
@@ -162,7 +167,8 @@ function drawGull(): Layer {
     drawStroke("M44 300L47 310", [3, 4]),
     drawStroke("M39 303L41 307", [3, 3], INK.vermilion),
     drawStroke("M40 306Q58 300 80 303", [0.8, 0.8, 0]),
-    drawEye(90, 290, 3.2, INK.yellow),
+    drawStroke("M85 289Q92 285 101 290", [0, 1.4, 0], INK.gray),
+    drawEye(90, 290, 2.8, INK.ochre),
   ];
 }
 

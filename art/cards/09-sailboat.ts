@@ -70,6 +70,7 @@ function drawHull(): Layer {
     drawHatching("M-46 -58Q-60 -50 -66 -28", "M36 -58Q48 -50 52 -30", 26, [0.3, 0.9], INK.brown),
     drawStroke("M98 -40Q94 -58 101 -72", [13, 15, 8], INK.indigo),
     drawStroke("M100 -66L114 -58L124 -62", [5, 4, 3], INK.indigo),
+    drawCircle(102, -71, 4.5, INK.peach, 0.6),
     drawShape("M87 -73Q100 -88 114 -75Z", INK.sand, 0.8),
     drawStroke("M118 -66L170 6", [3, 4, 9], INK.bark),
     drawShape(
@@ -101,37 +102,40 @@ function drawHull(): Layer {
 function drawSunset(random: Random): Layer {
   return [
     drawBand(0, 410, [
-      [0, mixInks(INK.crimson, INK.violet, 0.35)],
-      [0.3, INK.vermilion],
-      [0.65, INK.orange],
-      [1, INK.yellow],
+      [0, mixInks(INK.slate, INK.violet, 0.3)],
+      [0.28, mixInks(INK.rose, INK.rust, 0.45)],
+      [0.62, mixInks(INK.orange, INK.peach, 0.3)],
+      [1, mixInks(INK.yellow, INK.moon, 0.4)],
     ]),
     drawCircle(
-      56,
-      362,
-      40,
+      44,
+      356,
+      29,
       createGradient([
-        [0, INK.white],
-        [1, INK.moon],
+        [0, INK.vermilion],
+        [1, INK.orange],
       ]),
     ),
     drawStreaks(random, { top: 40, bottom: 250 }, 13, 200, mixInks(INK.orange, INK.peach, 0.5)),
-    drawStreaks(random, { top: 330, bottom: 385, right: 130 }, 4, 130, mixInks(INK.orange, INK.rose, 0.5)),
+    drawStreaks(random, { top: 330, bottom: 385, right: 130 }, 4, 110, INK.moon),
     drawShape(
       createContour("170 410; 250 376, 300 380, 360 346, 410 352; 410 410"),
       createGradient([
-        [0, INK.violet],
-        [1, INK.rose],
+        [0, mixInks(INK.slate, INK.violet, 0.3)],
+        [1, INK.peach],
       ]),
     ),
-    drawShape(createContour("-10 410; -10 396; 20 392, 60 404, 110 410"), mixInks(INK.violet, INK.rose, 0.4)),
+    drawShape(
+      createContour("-10 410; -10 396; 20 392, 60 404, 110 410"),
+      mixInks(INK.slate, INK.peach, 0.45),
+    ),
     drawBand(408, 600, [
       [0, INK.ochre],
-      [0.22, mixInks(INK.rose, INK.violet, 0.5)],
+      [0.25, mixInks(INK.blue, INK.peach, 0.3)],
       [0.6, mixInks(INK.blue, INK.indigo, 0.6)],
       [1, INK.night],
     ]),
-    drawStreaks(random, { top: 412, bottom: 480, left: 30, right: 84 }, 30, 44, INK.moon),
+    drawStreaks(random, { top: 412, bottom: 480, left: 20, right: 70 }, 30, 44, INK.moon),
     drawRipples(random, { top: 420, bottom: 600, right: 400 }, 60, INK.orange),
     drawStreaks(
       random,
@@ -148,7 +152,6 @@ export const picture: Picture = {
   description: "夕焼けの海を、白い帆に風をはらんだ木の舟がゆっくり進んでいます。",
   draw: (random) => [
     drawSunset(random),
-    drawGroup({ x: 366, y: 424, scale: 0.16 }, drawSail(), drawHull()),
     drawGroup({ x: 222, y: 502, scale: 1.06, rotationDeg: -1 }, drawSail(), drawHull()),
     drawStroke(
       createCurve("84 504, 116 499, 160 508, 230 509, 300 505, 350 502, 410 510"),

@@ -26,7 +26,7 @@ import {
   drawStreaks,
 } from "./motifs";
 
-const TRUNK = createCurve("62 470, 74 410, 124 356, 132 296, 104 240, 130 180, 186 140, 206 96");
+const TRUNK = createCurve("60 462, 76 408, 124 356, 132 296, 104 240, 130 180, 186 140, 206 96");
 const TRUNK_WIDTHS = [62, 40, 35, 31, 26, 19, 12, 5];
 const BRANCHES = [
   { spine: "128 322, 178 296, 216 318, 268 306, 306 330, 356 326", width: 19 },
@@ -37,16 +37,20 @@ const BRANCHES = [
   { spine: "268 306, 272 350, 250 376", width: 7 },
 ];
 const NEEDLE_PADS = [
-  [206, 88, 104],
-  [150, 110, 60],
-  [276, 126, 80],
-  [70, 140, 96],
-  [326, 198, 96],
-  [222, 188, 56],
-  [24, 242, 90],
-  [352, 318, 84],
-  [270, 292, 76],
-  [244, 378, 62],
+  [200, 66, 84],
+  [206, 88, 140],
+  [140, 108, 76],
+  [280, 124, 104],
+  [64, 122, 70],
+  [70, 140, 120],
+  [334, 182, 60],
+  [326, 198, 110],
+  [210, 188, 70],
+  [20, 224, 70],
+  [24, 242, 116],
+  [356, 318, 100],
+  [262, 292, 104],
+  [244, 378, 84],
 ];
 const BARK_COLOR = mixInks(INK.bark, INK.night, 0.35);
 
@@ -102,15 +106,15 @@ function drawPine(random: Random): Layer {
       drawStroke(createCurve(spine), [width, width * 0.6, 2.5], BARK_COLOR, 1),
     ),
     ["64 440, 40 466, 4 478", "72 436, 104 466, 136 476, 150 500", "66 446, 72 482, 58 512"].map((root) =>
-      drawStroke(createCurve(root), [34, 13, 2], BARK_COLOR, 1),
+      drawStroke(createCurve(root), [40, 17, 3], BARK_COLOR, 1),
     ),
     drawShape(trunkOutline, BARK_COLOR),
     drawClipped(
       trunkOutline,
       drawGroup(
         { scaleY: 1.7 },
-        drawCells(random, { left: 30, right: 210, top: 60, bottom: 262 }, 10, (path) =>
-          drawShape(path, mixInks(BARK_COLOR, INK.rust, random(0.05, 0.6)), 1, INK.night),
+        drawCells(random, { left: 30, right: 210, top: 60, bottom: 280 }, 8, (path) =>
+          drawShape(path, mixInks(BARK_COLOR, INK.rust, random(0.02, 0.36)), 1, INK.night),
         ),
       ),
     ),
@@ -140,7 +144,7 @@ export const picture: Picture = {
       INK.night,
     ),
     drawRock(random, createContour("216 590; 228 560; 250 552; 274 590"), INK.slate, INK.night),
-    drawFoam(random, createCurve("160 604, 210 588, 260 592, 320 586"), 11, INK.mist),
+    drawFoam(random, createCurve("186 596, 220 586, 260 590, 310 586"), 11, INK.mist),
     drawPine(random),
   ],
 };

@@ -1,8 +1,9 @@
 import {
+  createEllipsePath,
   createGradient,
-  createRadialGradient,
   createSplinePath,
   drawBand,
+  drawBlurred,
   drawCircle,
   drawClipped,
   drawGroup,
@@ -19,15 +20,7 @@ import {
   type Point,
   type Random,
 } from "../toolkit";
-import {
-  createContour,
-  createCurve,
-  drawCells,
-  drawHatching,
-  drawRock,
-  drawSmallFish,
-  offsetPoint,
-} from "./motifs";
+import { createContour, createCurve, drawHatching, drawRock, drawSmallFish, offsetPoint } from "./motifs";
 
 interface Arm {
   spine: string;
@@ -37,28 +30,37 @@ interface Arm {
 }
 
 const ARMS: Arm[] = [
-  { spine: "170 280, 116 270, 76 226, 78 168, 56 124, 28 132, 30 160, 48 156", width: 28, suckerSide: -1 },
-  { spine: "214 286, 276 290, 330 256, 348 200, 372 172, 390 190, 376 206", width: 28, suckerSide: 1 },
-  { spine: "164 292, 110 324, 56 318, 22 346, 30 386, 60 386, 58 364", width: 34, suckerSide: -1 },
-  { spine: "214 296, 266 340, 326 340, 370 370, 366 412, 336 414, 338 390", width: 34, suckerSide: 1 },
-  { spine: "186 300, 184 380, 160 440, 178 500, 164 546, 136 548, 140 528", width: 32, suckerSide: 1 },
-  { spine: "204 300, 244 370, 292 420, 304 480, 338 508, 362 490, 346 474", width: 34, suckerSide: 1 },
-  { spine: "174 296, 142 362, 104 418, 98 478, 62 506, 32 484, 44 458, 62 468", width: 42, suckerSide: -1 },
   {
-    spine: "194 296, 214 366, 232 430, 222 496, 244 548, 284 552, 286 524, 268 524",
+    spine: "200 316, 140 290, 104 230, 118 160, 100 100, 58 84, 34 114, 52 142, 74 128, 66 112",
+    width: 30,
+    suckerSide: -1,
+  },
+  { spine: "236 326, 300 330, 352 352, 386 326, 378 292, 354 296, 360 314", width: 28, suckerSide: 1 },
+  { spine: "196 324, 130 336, 72 312, 46 258, 16 232, -14 250", width: 34, suckerSide: -1 },
+  { spine: "228 330, 282 368, 304 420, 338 452, 368 436, 360 410, 344 418", width: 34, suckerSide: 1 },
+  {
+    spine: "196 328, 146 374, 120 440, 84 500, 40 508, 22 472, 48 450, 66 468, 54 480",
+    width: 38,
+    suckerSide: -1,
+  },
+  {
+    spine: "212 326, 204 384, 176 436, 186 488, 226 502, 248 474, 228 452, 212 466",
     width: 42,
     suckerSide: -1,
   },
 ];
+const POT = createContour(
+  "-88 0; -78 30, -100 80, -112 140, -94 204, -56 236, 0 244, 56 236, 94 204, 112 140, 100 80, 78 30, 88 0",
+);
 const MANTLE = createContour(
-  "140 330, 154 290, 150 256, 160 228, 172 204, 166 160, 186 110, 236 78, 290 84, 316 126, 300 178, 258 214, 240 240, 238 272, 236 300, 252 338, 222 336, 206 350, 180 336, 160 346",
+  "160 346, 170 312, 166 280, 176 252, 198 234, 208 190, 242 146, 298 124, 348 140, 360 188, 330 234, 282 256, 256 276, 254 306, 272 346, 242 350, 222 368, 192 356",
 );
 const SKIN_COLOR = mixInks(INK.vermilion, INK.rust, 0.45);
 const SPOT_COLOR = mixInks(INK.crimson, INK.bark, 0.35);
 
 function drawArm(random: Random, { spine, width, suckerSide }: Arm): Layer {
   const path = createCurve(spine);
-  const samples = samplePath(path, 70);
+  const samples = samplePath(path, 90);
   const getWidth = (progress: number): number => 2.5 + width * (1 - progress);
   const createEdge = (ratio: number): Point[] =>
     samples.map((sample) =>
@@ -67,7 +69,7 @@ function drawArm(random: Random, { spine, width, suckerSide }: Arm): Layer {
   const createStrip = (from: number, to: number): string =>
     createSplinePath([...createEdge(from), ...createEdge(to).reverse()], true);
   const suckers = samples
-    .filter(({ index }) => index > 9 && index < 66 && index % 2 === 0)
+    .filter(({ index }) => index > 11 && index < 86 && index % 2 === 0)
     .map((sample) => {
       const radius = 0.8 + getWidth(sample.progress) * 0.135;
       const [x, y] = offsetPoint(
@@ -84,7 +86,7 @@ function drawArm(random: Random, { spine, width, suckerSide }: Arm): Layer {
       drawCircle(
         x + random(-2, 2),
         y + random(-2, 2),
-        random(0.5, 3 - index / 30),
+        random(0.5, 3 - index / 38),
         index % 3 ? SPOT_COLOR : INK.peach,
       ),
     ),
@@ -93,55 +95,95 @@ function drawArm(random: Random, { spine, width, suckerSide }: Arm): Layer {
 }
 
 function drawMantle(random: Random): Layer {
-  const area = { left: 140, right: 320, top: 70, bottom: 340 };
+  const area = { left: 150, right: 370, top: 110, bottom: 370 };
   return [
-    drawStroke("M228 250Q256 258 268 238", [20, 15, 10], INK.peach, 1),
-    drawShape(
-      MANTLE,
-      createGradient([
-        [0, SPOT_COLOR],
-        [0.45, SKIN_COLOR],
-      ]),
-    ),
+    drawShape(MANTLE, SKIN_COLOR),
     drawClipped(
       MANTLE,
-      drawCircle(
-        222,
-        140,
-        60,
-        createRadialGradient([
-          [0, INK.peach, 0.55],
-          [1, INK.peach, 0],
-        ]),
+      drawBlurred(
+        9,
+        drawStroke(createCurve("310 116, 360 180, 324 240, 260 268, 250 310"), [20, 60, 40, 0], SPOT_COLOR),
+        drawStroke(createCurve("214 226, 244 172, 296 146"), [0, 26, 0], INK.peach),
       ),
-      drawGroup(
-        { opacity: 0.45 },
-        drawCells(random, { ...area, bottom: 200 }, 13, (path) => drawLine(path, 0.8, SPOT_COLOR)),
+      drawHatching(
+        createCurve("196 244, 216 196, 250 152, 304 132"),
+        createCurve("250 272, 290 246, 332 220, 352 170"),
+        8,
+        [0, 1.2, 0.2, 1, 0],
+        SPOT_COLOR,
       ),
-      drawSpecks(random, area, 260, 2.4, SPOT_COLOR),
-      drawSpecks(random, area, 200, 1.4, INK.peach),
+      drawSpecks(random, area, 420, 2.6, SPOT_COLOR),
+      drawSpecks(random, area, 300, 1.4, INK.peach),
     ),
     drawStroke(
       createCurve(
-        "154 290, 150 256, 160 228, 172 204, 166 160, 186 110, 236 78, 290 84, 316 126, 300 178, 258 214, 240 240, 238 272",
+        "170 312, 166 280, 176 252, 198 234, 208 190, 242 146, 298 124, 348 140, 360 188, 330 234, 282 256, 256 276, 254 306",
       ),
       [0, 1.8, 1.4, 2.2, 2.4, 0],
       INK.bark,
     ),
-    drawHatching("M176 204q26 4 40 18", "M196 190q30 6 52 24", 3, [0, 1.2, 0], SPOT_COLOR),
+    drawHatching("M200 240q26 0 46 26", "M210 222q34 2 56 32", 3, [0, 1.4, 0], INK.bark),
     [
-      { x: 154, y: 244, isMirrored: true, scale: 0.8, rotationDeg: 10 },
-      { x: 218, y: 252, rotationDeg: 10 },
+      { x: 169, y: 268, scale: 0.7, rotationDeg: -40 },
+      { x: 222, y: 282, rotationDeg: 6 },
     ].map((transform) =>
       drawGroup(
         transform,
-        drawCircle(0, -1, 15, SKIN_COLOR),
-        drawStroke("M-14 -4C-10 -20 12 -20 15 -2C15 6 12 11 6 14", [0, 1.8, 1.4, 0], INK.bark),
-        drawShape("M-8 1Q1 -9 10 0Q2 8 -8 1Z", INK.ochre, 1),
-        drawLine("M-4 0H6", 2.6),
+        drawCircle(
+          0,
+          -1,
+          15,
+          createGradient([
+            [0, mixInks(SKIN_COLOR, INK.peach, 0.3)],
+            [1, SKIN_COLOR],
+          ]),
+        ),
+        drawStroke("M-15 0C-14 -20 12 -22 15 -2", [0, 2, 1.4, 0], INK.bark),
+        drawStroke("M-10 10Q2 17 13 7", [0, 1.2, 0], SPOT_COLOR),
+        drawShape(createEllipsePath(0, 0, 7, 5.5), mixInks(INK.ochre, INK.brown, 0.3), 1.2),
+        drawLine("M-4 0H4", 3),
       ),
     ),
   ];
+}
+
+function drawPot(random: Random): Layer {
+  return drawGroup(
+    { x: 222, y: 346, rotationDeg: -9 },
+    drawShape(
+      POT,
+      createGradient(
+        [
+          [0, INK.rust],
+          [0.25, INK.sand],
+          [0.65, mixInks(INK.ochre, INK.brown, 0.3)],
+          [1, INK.brown],
+        ],
+        0,
+      ),
+      1.5,
+    ),
+    drawClipped(
+      POT,
+      drawHatching("M-116 60Q0 104 116 60", "M-116 200Q0 244 116 200", 13, [0, 1, 0.2, 1.4], INK.rust),
+      drawShape(
+        createContour(
+          "-120 -10; 120 -10; 120 80; 86 84, 76 116, 64 90, 40 96, 30 130, 18 98, -30 96, -44 120, -56 92, -120 70",
+        ),
+        createGradient([
+          [0, INK.night],
+          [1, INK.slate],
+        ]),
+      ),
+      drawSpecks(random, { left: -110, right: 110, top: 120, bottom: 244 }, 220, 1.6, INK.brown),
+    ),
+    drawLine("M-82 32Q0 70 82 32Q130 60 210 40", 8, INK.bark),
+    samplePath("M-82 32Q0 70 82 32Q130 60 210 40", 56).map(({ x, y }) =>
+      drawStroke(`M${x - 3} ${y + 3}l6 -6`, [1.5, 4, 1.5], INK.sand),
+    ),
+    drawShape(createEllipsePath(0, 0, 90, 30), INK.sand, 1.4),
+    drawShape(createEllipsePath(0, -1, 76, 22), INK.night),
+  );
 }
 
 function drawSeabed(random: Random): Layer {
@@ -164,17 +206,31 @@ function drawSeabed(random: Random): Layer {
     [-6, 46, 360].map((x) => drawKelp(mixInks(INK.teal, INK.pine, 0.4), x)),
     drawRock(
       random,
-      createContour("-20 450; 60 420, 130 372, 230 362, 310 400, 420 440; 420 620; -20 620"),
+      createContour("-20 420; 40 400, 100 430, 300 470, 360 440, 420 430; 420 560; -20 560"),
       mixInks(INK.slate, INK.teal, 0.3),
       INK.night,
     ),
+    drawShape(
+      createContour("-10 530; 100 516, 260 530, 410 510; 410 610; -10 610"),
+      createGradient([
+        [0, mixInks(INK.teal, INK.night, 0.4)],
+        [1, mixInks(INK.teal, INK.sand, 0.5)],
+      ]),
+    ),
+    drawSpecks(random, { top: 534, bottom: 600, right: 400 }, 200, 1.6, INK.pine),
+    drawShape(createEllipsePath(270, 578, 112, 18), INK.pine),
     drawRepeated(6, (index) =>
-      drawSmallFish({ x: 100 + index * 17, y: random(30, 80), scale: 0.65, isMirrored: true }, INK.teal),
+      drawSmallFish({ x: 190 + index * 22, y: random(30, 80), scale: 0.65, isMirrored: true }, INK.teal),
     ),
   ];
 }
 
 export const picture: Picture = {
-  description: "海藻の茂る海の底で、赤茶色の蛸が岩の上に八本の腕を広げ、先を巻いています。",
-  draw: (random) => [drawSeabed(random), ARMS.map((arm) => drawArm(random, arm)), drawMantle(random)],
+  description: "海藻の茂る海の底で、赤茶色の蛸が壺から身を乗り出し、腕の先を巻いています。",
+  draw: (random) => [
+    drawSeabed(random),
+    drawPot(random),
+    ARMS.map((arm) => drawArm(random, arm)),
+    drawMantle(random),
+  ],
 };

@@ -96,9 +96,9 @@ function drawFlyingFish(transform: Transform): Layer {
     ),
     drawClipped(BODY, scales),
     drawStroke("M118 -20Q100 2 122 22", [0, 1.8, 0]),
-    drawStroke("M130 2Q128 14 138 17", [0, 1, 0]),
-    drawStroke("M170 1L155 7", [1.6, 0]),
-    drawEye(143, -4, 9.5, INK.mist),
+    drawStroke("M128 -10Q120 4 130 18", [0, 1, 0]),
+    drawStroke("M170 1Q162 3 157 10", [1.6, 0]),
+    drawEye(143, -4, 8.5, mixInks(INK.blue, INK.gray, 0.6)),
     drawFin("M102 -8C84 -96 16 -186 -86 -226", "M84 -2Q34 -32 -38 -56", 16, FIN_FILL),
   );
 }

@@ -117,8 +117,8 @@ function drawSeaBream(random: Random, transform: Transform): Layer {
       KEY_COLOR,
     ),
     drawHatching("M-62 21Q-10 10 46 22", "M-62 32Q-40 38 -16 37", 6, [0.9, 0.4], KEY_COLOR),
-    drawStroke("M-138 -34Q-124 -52 -106 -38", [0, 3.4, 0], INK.paleBlue),
-    drawEye(-121, -26, 11.5, mixInks(INK.moon, INK.ochre, 0.5)),
+    drawStroke("M-134 -28Q-124 -46 -108 -32", [0, 4, 0], INK.lavender),
+    drawEye(-121, -26, 10.5, mixInks(INK.sand, INK.rust, 0.4)),
     drawStroke("M-148 -16l4 -5", [0, 2.4, 0], KEY_COLOR),
   );
 }
@@ -162,7 +162,7 @@ function drawSpringWater(random: Random): Layer {
       drawGroup(
         {
           x: random(0, 400),
-          y: 10 + random() ** 2 * 160,
+          y: 10 + random() ** 1.5 * 115,
           rotationDeg: random(0, 360),
           scale: random(0.6, 1.1),
         },

@@ -136,10 +136,8 @@ function drawHead(random: Random): Layer {
     drawHatching("M202 150L226 140", "M198 158L202 180", 7, [0, 1.1, 0], KEY_COLOR),
     drawStroke("M220 132Q240 160 210 182", [0, 1.6, 0], KEY_COLOR),
     drawStroke("M170 164Q140 182 112 196", [0, 1.2, 0], KEY_COLOR),
-    drawRepeated(9, (index) =>
-      drawGroup({ x: 183, y: 149, rotationDeg: index * 40 }, drawStroke("M8 0H15", [2, 0], KEY_COLOR)),
-    ),
-    drawEye(183, 149, 6.5, INK.moon),
+    drawCircle(183, 149, 10, INK.orange, 0.6),
+    drawEye(183, 149, 5.5, INK.ochre),
     drawFin({ x: 232, y: 170, scale: 0.45, rotationDeg: 24 }),
   ];
 }
@@ -175,9 +173,19 @@ export const picture: Picture = {
     drawGroup({ opacity: 0.45 }, drawEelgrass(random, 24, INK.teal, -20, 400)),
     drawEelgrass(random, 6, INK.green, -20, 40),
     drawEelgrass(random, 7, INK.green, 330, 410),
-    drawStroke(createCurve("196 610, 170 500, 110 380, 70 230, 76 60"), [10, 12, 13, 11, 1], INK.leaf, 0.8),
-    drawFin({ x: 252, y: 336, rotationDeg: 16 }),
+    drawStroke(
+      createCurve("196 610, 170 500, 152 458, 110 380, 66 230, 60 90, 96 -20"),
+      [10, 12, 13, 12, 9],
+      createGradient([
+        [0, INK.paleGreen],
+        [0.5, INK.leaf],
+        [1, INK.green],
+      ]),
+      0.8,
+    ),
+    drawFin({ x: 240, y: 334, rotationDeg: 14 }),
     drawBody(random),
+    drawStroke("M171 502L152 458", [10, 11], mixInks(INK.leaf, INK.green, 0.55)),
     drawHead(random),
     drawRepeated(22, () =>
       drawLine(createEllipsePath(random(290, 350), random(20, 260), random(1, 4)), 0.8, INK.mist),

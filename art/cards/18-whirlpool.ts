@@ -19,7 +19,15 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import { createContour, createCurve, drawFoam, drawPinePad, drawRock, offsetPoint } from "./motifs";
+import {
+  createContour,
+  createCurve,
+  drawFoam,
+  drawHatching,
+  drawPinePad,
+  drawRock,
+  offsetPoint,
+} from "./motifs";
 
 const ORIGIN = { x: 0, y: 0 };
 const OUTER_RADIUS = 340;
@@ -36,17 +44,17 @@ function createSpiral(phaseDeg: number, start: number, end: number): string {
 }
 
 function drawFoamArm(random: Random, phaseDeg: number): Layer {
-  const curls = samplePath(createSpiral(phaseDeg, 0, 0.6), 74).map(({ x, y, angleDeg, progress }) =>
+  const curls = samplePath(createSpiral(phaseDeg, 0.03, 0.6), 66).map(({ x, y, angleDeg, progress }) =>
     drawGroup(
-      { x, y, rotationDeg: angleDeg + random(-15, 15), scale: (1.25 - progress * 0.8) * random(0.6, 1.2) },
-      drawStroke("M-10 0C0 -2 12 -4 12 -12C12 -18 4 -18 4 -13", [8, 5, 2.4, 0], INK.white),
+      { x, y, rotationDeg: angleDeg + random(-15, 15), scale: (1.55 - progress * 1.1) * random(0.5, 1.2) },
+      drawStroke("M-22 1C0 0 12 -4 12 -12C12 -18 4 -18 4 -13", [0, 7, 4.5, 2.4, 0], INK.white),
       drawCircle(random(-8, 8), random(-28, -18), random(0.6, 2), INK.white),
     ),
   );
   return [
-    drawStroke(createSpiral(phaseDeg + 9, 0, 0.5), [22, 18, 12], INK.paleBlue),
-    drawStroke(createSpiral(phaseDeg + 9, 0.49, 0.95), [12, 4, 0], INK.paleBlue),
-    drawStroke(createSpiral(phaseDeg, 0, 0.5), [10, 12, 7], INK.white),
+    drawStroke(createSpiral(phaseDeg - 7, 0, 0.5), [0, 16, 14, 12, 9], mixInks(INK.paleBlue, INK.blue, 0.3)),
+    drawStroke(createSpiral(phaseDeg - 7, 0.49, 0.95), [9, 4, 0], mixInks(INK.paleBlue, INK.blue, 0.3)),
+    drawStroke(createSpiral(phaseDeg, 0, 0.5), [0, 10, 10, 9, 7], INK.white),
     drawStroke(createSpiral(phaseDeg, 0.49, 1), [7, 3, 0], INK.white),
     curls,
   ];
@@ -55,7 +63,7 @@ function drawFoamArm(random: Random, phaseDeg: number): Layer {
 function drawVortex(random: Random, transform: Transform): Layer {
   const drawCurrents = (count: number, width: number, color: string): Layer =>
     drawRepeated(count, () => {
-      const start = random(-0.1, 0.62);
+      const start = random(0.04, 0.62);
       return drawStroke(
         createSpiral(random(0, 360), start, start + 0.36),
         [0, width * (1.1 - start), width * (0.8 - start), 0],
@@ -73,7 +81,7 @@ function drawVortex(random: Random, transform: Transform): Layer {
       ]),
     ),
     drawCurrents(26, 14, mixInks(INK.blue, INK.teal, 0.5)),
-    drawCurrents(70, 1.7, INK.paleBlue),
+    drawCurrents(110, 1.7, INK.paleBlue),
     [20, 140, 260].map((phaseDeg) => drawFoamArm(random, phaseDeg)),
   );
 }
@@ -99,6 +107,7 @@ function drawStrait(random: Random): Layer {
       [1, INK.indigo],
     ]),
     drawRipples(random, { top: 110, bottom: 190, right: 400 }, 40, INK.white),
+    drawHatching("M-20 430Q20 600 260 610", "M-60 560Q-20 620 60 640", 8, [0, 1.6, 0], INK.paleBlue),
     [
       [250, 116],
       [300, 111],
@@ -134,10 +143,10 @@ function drawIslet(random: Random): Layer {
 }
 
 export const picture: Picture = {
-  description: "松の生えた岩の向こうまで続く海峡で、青い潮が白い泡を巻きこんで大きな渦をつくっています。",
+  description: "松の生えた岩のそばの海峡で、青い潮が白い泡を巻きこんで大きな渦をつくっています。",
   draw: (random) => [
     drawStrait(random),
-    drawVortex(random, { x: 222, y: 392, rotationDeg: -6 }),
+    drawVortex(random, { x: 222, y: 404, rotationDeg: -6 }),
     drawIslet(random),
   ],
 };

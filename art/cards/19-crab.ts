@@ -1,6 +1,6 @@
 import {
   createGradient,
-  createRadialGradient,
+  createSplinePath,
   drawBand,
   drawCircle,
   drawClipped,
@@ -16,7 +16,7 @@ import {
   type Point,
   type Random,
 } from "../toolkit";
-import { createContour, createCurve, drawCells, drawFoam, drawHatching } from "./motifs";
+import { createContour, createCurve, drawFoam, drawHatching } from "./motifs";
 
 /** A shore crab seen from above with its eyes up. Paired parts describe the right side. */
 const CARAPACE = createContour(
@@ -63,7 +63,7 @@ const PALM = createContour(
 );
 const FINGER = createContour("0 -54; 0 -74, -10 -94, -28 -110; 0 -102, 18 -82, 21 -54");
 const KEY_COLOR = mixInks(INK.bark, INK.crimson, 0.2);
-const LEG_COLOR = mixInks(INK.vermilion, INK.rust, 0.5);
+const LEG_COLOR = mixInks(INK.crimson, INK.rust, 0.55);
 
 function drawLeg(random: Random, joints: Point[]): Layer {
   return LEG_WIDTHS.map((widths, index) => {
@@ -83,9 +83,9 @@ function drawLeg(random: Random, joints: Point[]): Layer {
         path,
         widths,
         createGradient([
-          [0, INK.orange],
+          [0, INK.rust],
           [0.5, LEG_COLOR],
-          [1, INK.crimson],
+          [1, INK.brown],
         ]),
         1.1,
       ),
@@ -102,8 +102,8 @@ function drawClaw(random: Random, rotationDeg: number, scale: number): Layer {
     drawStroke("M50 -26Q82 -44 104 -74", [22, 30, 22], LEG_COLOR, 1.2),
     drawGroup(
       { x: 100, y: -92, rotationDeg, scale },
-      ["M-30 -88L-12 -62", "M-12 -94L0 -64"].map((edge) =>
-        samplePath(edge, 5).map(({ x, y }) => drawCircle(x, y, 2.8, INK.white, 0.6)),
+      ["M-30 -92Q-24 -74 -11 -61", "M-13 -97Q-2 -84 1 -64"].map((edge) =>
+        samplePath(edge, 5).map(({ x, y }) => drawCircle(x, y, 2.3, INK.white, 0.6)),
       ),
       drawShape(
         FINGER,
@@ -134,7 +134,10 @@ function drawClaw(random: Random, rotationDeg: number, scale: number): Layer {
     ),
     drawShape(
       createContour("84 -80; 94 -94, 112 -94, 120 -78, 108 -62, 92 -66; 78 -70"),
-      INK.vermilion,
+      createGradient([
+        [0, INK.vermilion],
+        [1, INK.crimson],
+      ]),
       1.2,
       KEY_COLOR,
     ),
@@ -154,16 +157,17 @@ function drawCarapace(random: Random): Layer {
     [false, true].map((isMirrored) =>
       drawGroup(
         { isMirrored },
-        drawStroke("M32 -48L48 -61", [8, 6], INK.orange, 0.9),
-        drawShape(createContour("45 -63, 52 -68, 57 -64, 51 -57"), INK.black),
+        drawStroke("M32 -46L50 -56", [8, 6], INK.rust, 0.9),
+        drawShape(createContour("46 -58, 53 -62, 58 -58, 52 -52"), INK.black),
       ),
     ),
     drawShape(
       CARAPACE,
       createGradient([
         [0, INK.orange],
-        [0.25, INK.vermilion],
-        [1, mixInks(INK.crimson, INK.bark, 0.5)],
+        [0.22, INK.vermilion],
+        [0.6, mixInks(INK.crimson, INK.bark, 0.6)],
+        [1, mixInks(INK.pine, INK.bark, 0.6)],
       ]),
       1.6,
       KEY_COLOR,
@@ -181,84 +185,95 @@ function drawCarapace(random: Random): Layer {
   ];
 }
 
-function drawPebbleShore(random: Random): Layer {
-  const waterEdge = createCurve("-20 150, 50 118, 130 116, 210 70, 310 66, 420 20");
-  const area = { left: -30, right: 430, top: 0, bottom: 630 };
+function drawSandyShore(random: Random): Layer {
+  const waterEdge = createCurve("-20 216, 40 170, 110 158, 180 104, 290 92, 420 30");
+  const water = `${waterEdge}V-10H-20Z`;
+  const tracks = samplePath(createCurve("150 470, 90 530, 10 570"), 9).map(({ x, y }) =>
+    [-22, -12, 14, 24].map((offset) =>
+      drawStroke(`M${x + offset * 0.6 + random(-2, 2)} ${y + offset}l-6 3`, [0, 2, 0], INK.slate),
+    ),
+  );
+  const pebbles = [
+    [380, 560, 1.9],
+    [316, 590, 1.4],
+    [392, 500, 1],
+    [322, 540, 0.7],
+    [268, 574, 0.6],
+    [372, 130, 0.8],
+    [344, 146, 0.45],
+  ].map(([x, y, scale]) => {
+    const outline = createContour("-26 2, -16 -16, 10 -19, 27 -4, 18 15, -8 18");
+    return drawGroup(
+      { x, y, scale, rotationDeg: random(-50, 50) },
+      drawShape(
+        outline,
+        createGradient([
+          [0, mixInks(INK.slate, INK.gray, random())],
+          [1, INK.indigo],
+        ]),
+        1 / scale,
+      ),
+      drawClipped(outline, drawStroke("M-10 -22Q4 -4 0 20", [0.5, 2, 0.5], INK.mist)),
+    );
+  });
   return [
     drawBand(0, 600, [
-      [0, INK.slate],
-      [1, INK.night],
+      [0.1, mixInks(INK.gray, INK.teal, 0.3)],
+      [0.5, INK.mist],
+      [1, INK.paper],
     ]),
-    drawCells(random, area, 46, (path) => {
-      const color = mixInks(
-        INK.slate,
-        [INK.gray, INK.sand, INK.indigo, INK.teal][Math.floor(random(0, 4))],
-        random(0.1, 0.5),
-      );
-      return drawShape(
-        path,
-        createGradient(
-          [
-            [0, color],
-            [1, mixInks(color, INK.night, 0.45)],
-          ],
-          60,
-        ),
-        2.5,
-        INK.night,
-      );
-    }),
-    drawShape(
-      `${waterEdge}V-10H-20Z`,
-      createGradient(
-        [
-          [0, INK.blue],
-          [1, INK.aqua, 0.65],
-        ],
-        70,
+    drawGroup(
+      { opacity: 0.55 },
+      drawHatching(
+        createCurve("-20 250, 50 210, 120 196, 200 140, 300 128, 420 76"),
+        createCurve("-20 660, 70 640, 150 590, 240 586, 330 530, 420 520"),
+        15,
+        [0, 3, 0.3, 3.4, 0, 2.6, 0],
+        INK.gray,
       ),
     ),
-    drawHatching(waterEdge, createCurve("-20 40, 60 30, 140 -4, 300 -50"), 6, [0, 2, 0, 2.4, 0], INK.white),
-    drawFoam(random, waterEdge, 18),
+    drawSpecks(random, { top: 100, bottom: 600, right: 400 }, 700, 1.1, INK.gray),
+    tracks,
+    pebbles,
     drawShape(
-      createContour("30 270, 130 184, 270 170, 400 220, 460 370, 400 500, 250 540, 90 500, 10 400"),
+      water,
       createGradient(
         [
-          [0, INK.paper],
-          [0.6, INK.mist],
-          [1, INK.gray],
+          [0, INK.indigo],
+          [0.4, INK.blue],
+          [0.8, INK.paleBlue],
         ],
-        70,
+        62,
       ),
-      2,
-      INK.night,
     ),
-    drawSpecks(random, { left: 70, right: 400, top: 225, bottom: 485 }, 420, 1.3, INK.gray),
-    drawHatching(
-      createCurve("30 410, 110 480, 250 510, 410 460"),
-      createCurve("50 456, 110 500, 250 530, 410 484"),
-      3,
-      [0, 1.4, 0, 1.2, 0],
-      INK.slate,
-    ),
+    drawHatching(waterEdge, createCurve("-20 40, 60 30, 140 -4, 300 -50"), 11, [0, 1.6, 0, 2, 0], INK.white),
+    drawFoam(random, waterEdge, 22),
   ];
 }
 
+function drawLegShadows(): Layer {
+  const shadows = LEG_JOINTS.map((joints) =>
+    drawStroke(
+      createSplinePath([[joints[0][0], joints[0][1] + 18], [joints[1][0] - 6, joints[1][1] + 34], joints[4]]),
+      [22, 14, 1],
+      INK.slate,
+    ),
+  );
+  return drawGroup(
+    { opacity: 0.22 },
+    shadows,
+    drawGroup({ isMirrored: true }, shadows),
+    drawGroup({ y: 22 }, drawShape(CARAPACE, INK.slate)),
+  );
+}
+
 export const picture: Picture = {
-  description: "波打ちぎわの白い石の上で、赤い蟹が二つのはさみを持ち上げています。",
+  description: "波打ちぎわの白い砂の上で、赤い蟹が二つのはさみを持ち上げています。",
   draw: (random) => [
-    drawPebbleShore(random),
+    drawSandyShore(random),
     drawGroup(
-      { x: 214, y: 356, rotationDeg: -22, scale: 1.02 },
-      drawCircle(
-        -8,
-        24,
-        120,
-        createRadialGradient([
-          [0.5, INK.slate, 0.5],
-          [1, INK.slate, 0],
-        ]),
-      ),
+      { x: 198, y: 350, rotationDeg: -26, scale: 0.98 },
+      drawLegShadows(),
       [false, true].map((isMirrored) =>
         drawGroup(
           { isMirrored },

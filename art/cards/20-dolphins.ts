@@ -17,7 +17,7 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import { createContour, createCurve, drawFoam, drawStreaks, drawSwell } from "./motifs";
+import { createContour, createCurve, drawCloud, drawFoam, drawStreaks, drawSwell } from "./motifs";
 
 /** A bottlenose dolphin in mid-leap, facing right. */
 const BODY = createContour(
@@ -74,7 +74,7 @@ function drawDolphin(transform: Transform): Layer {
 
 function drawBay(random: Random): Layer {
   const mountain = createContour(
-    "120 400; 200 378, 256 344, 290 312; 300 315; 308 311; 318 314; 352 346, 410 378; 410 400",
+    "200 400; 260 384, 304 360, 330 336; 337 338; 343 335; 350 337; 376 360, 410 378; 410 400",
   );
   return [
     drawBand(0, 402, [
@@ -83,7 +83,8 @@ function drawBay(random: Random): Layer {
       [0.6, mixInks(INK.mist, INK.white, 0.5)],
       [1, mixInks(INK.moon, INK.yellow, 0.35)],
     ]),
-    drawStreaks(random, { top: 40, bottom: 130 }, 8, 220, INK.white),
+    drawCloud(random, createCurve("-40 390, 0 310, 50 290, 100 320, 160 340, 220 390"), INK.white, INK.mist),
+    drawStreaks(random, { top: 20, bottom: 56, left: 290 }, 4, 150, INK.mist),
     drawShape(
       mountain,
       createGradient([
@@ -94,11 +95,11 @@ function drawBay(random: Random): Layer {
     drawClipped(
       mountain,
       drawShape(
-        "M250 300H360V346L338 342L336 354L320 338L314 356L302 338L290 354L286 338L266 350L268 338L250 344Z",
+        "M300 330H380V360L364 355L366 364L354 353L353 367L345 353L341 362L336 352L327 367L328 354L316 363L318 355L300 362Z",
         INK.white,
       ),
     ),
-    drawStreaks(random, { top: 376, bottom: 394, left: 160 }, 5, 130, INK.paper),
+    drawStreaks(random, { top: 386, bottom: 396, left: 160 }, 5, 130, INK.paper),
     drawBand(400, 600, [
       [0, INK.blue],
       [1, INK.indigo],
@@ -140,9 +141,9 @@ export const picture: Picture = {
   description: "富士山の見える朝の海で、二頭のいるかがしぶきを上げ、並んで跳んでいます。",
   draw: (random) => [
     drawBay(random),
-    drawDolphin({ x: 176, y: 226, scale: 1, rotationDeg: -30 }),
-    drawDolphin({ x: 168, y: 404, scale: 0.76, rotationDeg: -22 }),
-    drawSplash(random, 84, 540),
+    drawDolphin({ x: 216, y: 142, scale: 0.82, rotationDeg: 2 }),
+    drawDolphin({ x: 162, y: 366, scale: 1.04, rotationDeg: -38 }),
+    drawSplash(random, 80, 540),
     drawSwell(
       createCurve("-20 548, 80 532, 180 556, 290 530, 360 540, 420 560"),
       80,

@@ -130,7 +130,7 @@ function drawWindChime(): Layer {
       bell,
       drawHatching("M-36 12q18 -9 36 0t36 0", "M-36 22q18 -9 36 0t36 0", 3, [0, 2.4, 0], INK.blue),
     ),
-    drawSmallFish({ x: 4, y: -8, scale: 1.1, rotationDeg: 200 }, INK.vermilion),
+    drawSmallFish({ x: 4, y: -8, scale: 1.1, rotationDeg: 20, isMirrored: true }, INK.vermilion),
     drawStroke("M0 16V38", [3, 3], INK.mist, 0.5),
     drawShape(
       "M-11 50L11 54C8 90 -2 120 -22 146L-42 132C-22 108 -14 84 -11 50Z",

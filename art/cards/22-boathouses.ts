@@ -1,4 +1,5 @@
 import {
+  createEllipsePath,
   createGradient,
   createRadialGradient,
   createRectanglePath,
@@ -125,7 +126,7 @@ function drawSnowyHill(random: Random): Layer {
       [0.9, INK.gray],
     ]),
     drawShape(
-      createContour("150 380; 230 230, 310 196, 410 226; 410 380"),
+      createContour("150 380; 190 240, 250 206, 290 170, 330 184, 366 176, 410 200; 410 380"),
       createGradient([
         [0, mixInks(INK.mist, INK.gray, 0.4)],
         [1, INK.slate],
@@ -138,7 +139,7 @@ function drawSnowyHill(random: Random): Layer {
         [1, INK.gray],
       ]),
     ),
-    [0, 36, 74].map((offset) =>
+    [0, 28, 56, 88, 120].map((offset) =>
       samplePath(createCurve("-10 124, 60 130, 150 184, 250 270, 340 306, 410 320"), 19).map(
         ({ x, y, progress }) =>
           drawCedar(x + random(-9, 9), y + offset + random(-10, 10), random(0.7, 1.1) - progress * 0.35),
@@ -181,6 +182,7 @@ function drawMooredBoat(): Layer {
   return drawGroup(
     { x: 318, y: 548 },
     drawStroke("M-60 12H100", [0, 14, 0], INK.night),
+    drawLine(createEllipsePath(-98, 14, 12, 2.5), 0.7, INK.gray),
     drawStroke("M-98 14V-62", [5, 4], INK.brown, 0.8),
     drawShape("M-102 -61q4 -10 8 0Z", INK.white),
     drawLine("M-98 -44Q-92 -20 -76 -30", 0.9, INK.sand),

@@ -153,7 +153,7 @@ export function drawPinePad(
 ): Layer {
   const needleLength = 5 + width * 0.07;
   const drawFans = (color: string, baseColor: string, offsetY: number): Layer =>
-    drawRepeated(Math.round(width / 5), () => {
+    drawRepeated(Math.round(width / 3.4), () => {
       const spread = random(-1, 1);
       const origin = {
         x: center[0] + (spread * width) / 2,
@@ -167,8 +167,8 @@ export function drawPinePad(
         drawShape(
           `${start}L${tips.join("L")}Z`,
           createGradient([
-            [0, baseColor, 0.35],
-            [0.5, baseColor],
+            [0, baseColor, 0.2],
+            [0.6, baseColor],
           ]),
         ),
         drawLine(tips.map((tip) => `${start}L${tip}`).join(""), 0.65, color),
