@@ -69,7 +69,11 @@ export default function createAppConfig(): ExpoConfig {
       appleTeamId: process.env.APPLE_TEAM_ID,
       supportsTablet: false,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleDevelopmentRegion: "ja", CFBundleLocalizations: ["ja"] },
+      infoPlist: {
+        CFBundleName: variant.name,
+        CFBundleDevelopmentRegion: "ja",
+        CFBundleLocalizations: ["ja"],
+      },
       entitlements: { "com.apple.security.application-groups": [`group.${variant.applicationId}`] },
       privacyManifests: {
         NSPrivacyTracking: false,
