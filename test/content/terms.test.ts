@@ -1,3 +1,4 @@
+import { addDays, computeDayAstro } from "@/calendar";
 import lunarMonths from "@/content/data/lunarMonths.json";
 import microSeasons from "@/content/data/microSeasons.json";
 import moonNames from "@/content/data/moonNames.json";
@@ -78,6 +79,14 @@ describe("term text", () => {
 });
 
 describe("term lookups", () => {
+  it("finds every term id that the calendar returns in a year", () => {
+    const ids = Array.from({ length: 365 }, (_, index) =>
+      computeDayAstro(addDays("2027-01-01", index)),
+    ).flatMap(({ solarTermId, microSeasonId, moonNameId }) => [solarTermId, microSeasonId, moonNameId]);
+
+    expect(ids.filter((id) => !findTerm(id))).toEqual([]);
+  });
+
   it.each(["", "micro-season-73", "constructor", "__proto__"])("finds no term for the id %j", (id) => {
     expect(findTerm(id)).toBeUndefined();
   });
