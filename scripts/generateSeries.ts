@@ -104,7 +104,8 @@ async function writeCoefficients(): Promise<void> {
     formatSeries(
       "MOON_LATITUDE",
       "Geocentric latitude in degrees: terms of 3″ and more.",
-      selectTerms(convertElp(moonTheory.B, ARCSECOND_DEG), 3 * ARCSECOND_DEG),
+      // No term of a higher power of time reaches 3″.
+      selectTerms(convertElp({ 0: moonTheory.B[0] }, ARCSECOND_DEG), 3 * ARCSECOND_DEG),
     ),
     formatSeries(
       "MOON_DISTANCE",

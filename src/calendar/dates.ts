@@ -1,5 +1,8 @@
 // A date is a "YYYY-MM-DD" string of the Gregorian calendar. An epoch day counts days since 1970-01-01.
-// The full UTCDate class is not used because it constructs Intl formatters at import.
+//
+// date-fns receives UTCDateMini, because the full UTCDate class constructs Intl formatters at import.
+// It receives the middle of a month or a day, because a Date subclass that is defined while fake timers
+// are installed reads host time.
 import { UTCDateMini } from "@date-fns/utc/date/mini";
 import { getDaysInMonth as getDaysInMonthOfDate } from "date-fns/getDaysInMonth";
 import { subYears } from "date-fns/subYears";
@@ -82,10 +85,11 @@ export function getWeekdayIndex(date: string): number {
 
 /** `month` is 1–12. */
 export function getDaysInMonth(year: number, month: number): number {
-  return getDaysInMonthOfDate(new UTCDateMini(year, month - 1, 1));
+  return getDaysInMonthOfDate(new UTCDateMini(year, month - 1, 15));
 }
 
 /** 29 February becomes 28 February. */
 export function getYearAgoDate(date: string): string {
-  return formatUtcDate(subYears(new UTCDateMini(convertToEpochDay(date) * MS_PER_DAY), 1));
+  const { year, month, day } = parseDate(date);
+  return formatUtcDate(subYears(new UTCDateMini(year, month - 1, day, 12), 1));
 }

@@ -17,4 +17,4 @@ export { getHolidayName } from "./holidays";
 export { formatJapanTime, getJapanDate, getJapanMidnightMs } from "./japanTime";
 export { computeRiseSetTimes, type RiseSetTimes } from "./riseSetTimes";
 export { computeTermDateRange, type DateRange } from "./termDateRange";
-export type { TideName } from "./tide";
+export { getTideName, type TideName } from "./tide";

@@ -1,0 +1,5 @@
+import { computeSampleResults } from "./sampleResults";
+
+declare function print(text: string): void;
+
+print(JSON.stringify(computeSampleResults()));
