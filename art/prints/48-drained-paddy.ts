@@ -2,12 +2,14 @@ import {
   createEllipsePath,
   createGradient,
   drawBand,
+  drawBlurred,
   drawCircle,
   drawGroup,
   drawLine,
   drawRepeated,
   drawRipples,
   drawShape,
+  drawSpecks,
   drawStroke,
   INK,
   mixInks,
@@ -68,32 +70,46 @@ function drawStubble(random: Random, transform: Transform): Layer {
   );
 }
 
-/** Draws plates of dry mud on a jittered perspective grid, with one rice stubble on each. */
+function drawCrack(random: Random, [startX, startY]: Point, [endX, endY]: Point, scale: number): Layer {
+  const bends = [0.25, 0.5, 0.75].map(
+    (ratio) =>
+      `${startX + (endX - startX) * ratio + random(-6, 6) * scale} ${startY + (endY - startY) * ratio + random(-3.4, 3.4) * scale}`,
+  );
+  const widths = [1, random(1.4, 3.6), random(0.3, 1.6)].map((width) => width * scale);
+  return drawStroke(`M${startX} ${startY}L${bends.join("L")}L${endX} ${endY}`, widths, INK.bark);
+}
+
+/** Draws cracks along a jittered perspective grid, with one rice stubble in each cell. */
 function drawCrackedField(random: Random): Layer {
   const rows = Array.from({ length: 9 }, (_, row) =>
     Array.from({ length: 27 }, (_, column): Point => [
-      520 + (column - 21 + random(-0.3, 0.3)) * (26 + row * 6),
-      232 + (row + random(-0.3, 0.3)) ** 2 * 1.7 + row * 10,
+      520 + (column - 21 + (row % 2) / 2 + random(-0.3, 0.3)) * (26 + row * 6),
+      232 + (row + random(-0.35, 0.35)) ** 2 * 1.7 + row * 10,
     ]),
   );
-  const plates = rows
+  const cells = rows
     .slice(1)
     .flatMap((row, rowIndex) =>
       row.slice(1).map((corner, column) => ({
-        corners: [corner, row[column], rows[rowIndex][column], rows[rowIndex][column + 1]],
+        corner,
+        left: row[column],
+        above: rows[rowIndex][column + 1],
         scale: 0.4 + rowIndex * 0.15,
       })),
     )
-    .filter(({ corners }) => corners[0][0] > -10);
+    .filter(({ corner }) => corner[0] > -10);
   return [
-    plates.map(({ corners, scale }) =>
-      drawShape(
-        `M${corners.join("L")}Z`,
-        mixInks(MUD, INK.sand, random(0, 0.35)),
-        scale * random(0.7, 2),
-        INK.bark,
-      ),
-    ),
+    drawBand(228, 400, [
+      [0, INK.sand, 0],
+      [0.2, INK.sand, 0.7],
+      [1, INK.brown, 0.3],
+    ]),
+    drawSpecks(random, { top: 236, bottom: 400 }, 400, 0.9, INK.brown),
+    cells.map(({ corner, left, above, scale }) => [
+      drawCrack(random, corner, left, scale),
+      drawCrack(random, corner, above, scale),
+    ]),
+    drawBlurred(4, drawLine(PUDDLE, 16, INK.brown)),
     drawShape(
       PUDDLE,
       createGradient([
@@ -101,11 +117,9 @@ function drawCrackedField(random: Random): Layer {
         [0.5, INK.paleBlue],
         [1, INK.blue],
       ]),
-      4,
-      INK.brown,
     ),
-    plates.map(({ corners: [near, , far], scale }) =>
-      drawStubble(random, { x: (near[0] + far[0]) / 2, y: (near[1] + far[1]) / 2 + 2, scale }),
+    cells.map(({ corner: [x, y], scale }) =>
+      drawStubble(random, { x: x - 26 * scale, y: y - 9 * scale, scale }),
     ),
   ];
 }
@@ -157,6 +171,7 @@ function drawDryingRack(random: Random): Layer {
         x: start.x + (end.x - start.x) * progress,
         y: start.y + (end.y - start.y) * progress,
         scale,
+        scaleY: random(0.92, 1.08),
         rotationDeg: random(-3, 3),
       });
     }),

@@ -94,6 +94,7 @@ function drawBloom(random: Random, transform: Transform, inks: BloomInks): Layer
       );
     }),
     drawCircle(0, 2, 70, inks.base),
+    // Outer florets overlap inner ones on the near side; the far side is ordered by depth.
     incurvedFlorets
       .filter(({ depth }) => depth > -45)
       .sort(

@@ -3,6 +3,7 @@ import {
   createGradient,
   createRectanglePath,
   drawBand,
+  drawCircle,
   drawClipped,
   drawGroup,
   drawLine,
@@ -35,7 +36,7 @@ function drawNightGarden(random: Random): Layer {
       [1, INK.blue],
     ]),
     drawSpecks(random, { top: 0, bottom: 130, left: 400 }, 22, 1.1, INK.moon),
-    drawShape("M520 52A24 24 0 1 0 542 88A26 26 0 0 1 520 52Z", INK.moon),
+    drawShape("M500 58A23 23 0 1 0 522 96A23.5 23.5 0 0 1 500 58Z", INK.moon),
     drawShape("M470 192C500 180 520 164 556 170L610 158V192Z", INK.indigo),
     drawBand(190, 320, [
       [0, INK.indigo],
@@ -133,7 +134,7 @@ function drawKatydid(): Layer {
   const hindFemur = "M14 -38Q-30 -74 -84 -142";
   const legColor = mixInks(INK.leaf, INK.paleGreen, 0.45);
   return drawGroup(
-    { x: 258, y: 338, scale: 1.42, rotationDeg: 0 },
+    { x: 258, y: 338, scale: 1.42 },
     drawGroup({ opacity: 0.35 }, drawShape(createEllipsePath(-10, -2, 130, 7), INK.bark)),
     drawLeg("M10 -50Q-14 -90 -48 -152", [14, 20, 13, 6, 6], "M-48 -152L-92 -14", "M-94 -13h-14", INK.green),
     drawLeg("M70 -46L116 -66", [7, 7, 5], "M116 -66L142 -14", "M143 -13h14", INK.green),
@@ -174,7 +175,8 @@ function drawKatydid(): Layer {
     drawStroke("M98 -74C130 -130 180 -160 226 -146", [2.2, 1.3, 0.4], INK.ochre),
     drawLeg("M66 -44L98 -22", [8, 8, 5], "M98 -22L112 2", "M114 3h14", legColor),
     drawLeg("M42 -38L20 -62", [9, 8, 6], "M20 -62L26 3", "M24 4h-14", legColor),
-    drawLeg(hindFemur, [10, 27, 25, 17, 9, 6, 8], "M-84 -142L-130 0", "M-132 2h-16", legColor),
+    drawCircle(14, -38, 8.5, legColor, 1),
+    drawLeg(hindFemur, [17, 26, 23, 15, 9, 6, 8], "M-84 -142L-130 0", "M-132 2h-16", legColor),
     samplePath(hindFemur, 20)
       .slice(2, 10)
       .map(({ x, y, angleDeg }) =>

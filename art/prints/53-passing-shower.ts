@@ -3,6 +3,7 @@ import {
   createGradient,
   createRectanglePath,
   drawBand,
+  drawBlurred,
   drawClipped,
   drawGroup,
   drawLine,
@@ -21,9 +22,9 @@ import {
 const STONE = mixInks(INK.slate, INK.gray, 0.4);
 const QUAY = "M-10 268L470 262L540 280L610 330V410H-10Z";
 const KIMONO =
-  "M-30 -190C-40 -150 -30 -120 -32 -96C-32 -60 -22 -30 -26 -10C-8 -4 14 -6 32 -16C24 -40 34 -80 32 -104C30 -130 38 -160 30 -190Z";
+  "M-28 -190C-34 -150 -30 -130 -35 -104C-38 -76 -20 -50 -20 -30Q-22 -18 -28 -9C-8 -2 18 -6 38 -20C24 -30 22 -50 26 -70C32 -100 28 -130 30 -190Z";
 const SLEEVES =
-  "M-28 -196C-48 -180 -54 -150 -50 -104Q-40 -94 -28 -102L26 -116Q44 -104 56 -118C60 -150 52 -180 30 -196Z";
+  "M-28 -196C-46 -180 -50 -150 -56 -126C-62 -100 -58 -86 -46 -86Q-34 -88 -30 -100L26 -112C32 -96 50 -92 62 -102C64 -130 54 -176 30 -196Z";
 
 function drawHarbor(random: Random): Layer {
   return [
@@ -32,12 +33,15 @@ function drawHarbor(random: Random): Layer {
       [0.5, INK.gray],
       [0.9, mixInks(INK.moon, INK.peach, 0.3)],
     ]),
-    drawShape(
-      "M-10 0H610V50C560 44 560 74 510 70C480 92 440 76 410 90C360 84 350 112 290 108C220 136 100 120 -10 150Z",
-      createGradient([
-        [0, INK.indigo],
-        [1, INK.slate, 0.3],
-      ]),
+    drawBlurred(
+      12,
+      drawShape(
+        "M-40 -40H640V30C520 40 480 80 410 76C330 110 120 110 -40 140Z",
+        createGradient([
+          [0, INK.indigo],
+          [1, INK.slate],
+        ]),
+      ),
     ),
     drawShape(
       "M-10 192V140C40 120 70 150 120 146S220 170 280 168S340 186 380 192Z",
@@ -107,12 +111,12 @@ function drawHarborLantern(): Layer {
   );
   return drawGroup(
     { x: 452, y: 282 },
-    drawShape(
-      "M-14 4H14L18 90H-18Z",
-      createGradient([
-        [0, INK.yellow, 0.6],
-        [1, INK.yellow, 0],
-      ]),
+    drawRepeated(14, (index) =>
+      drawStroke(
+        `M${-18 + ((index * 5) % 9)} ${24 + index * 5}h${32 - index}`,
+        [0, 3 - index * 0.15, 0],
+        INK.yellow,
+      ),
     ),
     [
       "M-44 0V-15H44V0Z",
@@ -126,6 +130,22 @@ function drawHarborLantern(): Layer {
     drawShape(createRectanglePath(-11, -133, 22, 20), INK.yellow, 0.8),
     drawLine("M0 -133v20M-11 -123h22M-20 0v-15M14 0v-15M-4 -15v-14", 0.8),
   );
+}
+
+function drawWillow(random: Random): Layer {
+  return drawRepeated(11, (index) => {
+    const twig = `M${640 - index * 5} -20Q${590 - index * 17} -10 ${584 - index * 15} ${random(150, 220) - index * 12}`;
+    return [
+      drawStroke(twig, [2, 0.4], INK.bark),
+      samplePath(twig, 18).map(({ x, y }) =>
+        drawStroke(
+          `M${x} ${y}q${random(-4, 4)} 8 ${random(-9, 5)} 17`,
+          [0, 3, 0],
+          mixInks(INK.green, INK.yellow, random(0.2, 0.9)),
+        ),
+      ),
+    ];
+  });
 }
 
 function drawWoman(): Layer {
@@ -146,10 +166,15 @@ function drawWoman(): Layer {
   return [
     drawShape("M-18 -12v12h14v-12ZM8 -18l1 12l14 -2l-2 -12Z", INK.white, 0.7),
     drawShape("M-21 0h20v3h-3v7h-14v-7h-3ZM7 -6l19 -3v3l-2 7l-13 2l-1 -6h-3Z", INK.rust, 0.8),
-    drawStroke("M-24 -9Q4 -1 32 -15", [2, 5, 2], INK.vermilion),
+    drawStroke("M-27 -8Q6 0 38 -19", [2, 6, 3], INK.vermilion),
     drawCloth(SLEEVES),
     drawCloth(KIMONO),
-    drawStroke("M-30 -98Q0 -90 31 -100", [0.4, 1.6, 0.4]),
+    ["M-34 -96Q0 -86 29 -98", "M-30 -76Q-6 -62 20 -64", "M-18 -40Q2 -44 18 -56", "M-4 -8Q8 -20 10 -40"].map(
+      (fold) => drawStroke(fold, [0, 2.2, 0], INK.night),
+    ),
+    ["M-35 -124L-37 -92", "M31 -124Q30 -108 38 -98"].map((lining) =>
+      drawStroke(lining, [0, 3.4, 0], INK.vermilion),
+    ),
     drawShape("M-33 -150H33L31 -122H-31Z", INK.ochre, 1),
     drawShape(
       "M-24 -154H22Q28 -132 22 -114L20 -103H-21L-23 -114Q-30 -132 -24 -154Z",
@@ -200,6 +225,7 @@ export const picture: Picture = {
     drawHarbor(random),
     drawQuay(random),
     drawHarborLantern(),
+    drawWillow(random),
     drawGroup({ x: 206, y: 362, scaleY: -0.6, opacity: 0.35 }, drawWoman()),
     drawGroup({ x: 206, y: 346, scale: 1.04 }, drawWoman(), drawUmbrella()),
     drawGroup(

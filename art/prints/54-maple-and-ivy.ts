@@ -1,6 +1,7 @@
 import {
   createGradient,
   drawBand,
+  drawClipped,
   drawGroup,
   drawLine,
   drawRepeated,
@@ -124,15 +125,25 @@ function drawInlet(random: Random): Layer {
         mixInks(INK.aqua, INK.teal, 0.2),
       );
     }),
-    drawRepeated(9, (index) =>
+    samplePath("M150 200C230 250 250 340 400 390", 18).map(({ x, y, index }) =>
       drawMapleLeaf(
         {
-          x: 270 + index * 34 + random(-12, 12),
-          y: random(352, 388),
-          scale: 0.3,
+          x: x + random(0, 60),
+          y: y + random(-16, 16),
+          scale: random(0.13, 0.2),
           rotationDeg: random(0, 360),
         },
         MAPLE_COLORS[index % 4],
+      ),
+    ),
+    [6, 16, 30].map((offset) =>
+      drawGroup(
+        { x: offset, y: -offset / 3 },
+        drawStroke(
+          "M40 140C110 160 110 210 160 240S180 290 224 316S250 380 290 410",
+          [0, 5, 0.5, 4, 0.5, 5, 0].map((width) => width / (1 + offset / 12)),
+          INK.mist,
+        ),
       ),
     ),
   ];
@@ -172,8 +183,36 @@ export const picture: Picture = {
     ["M52 168L30 220L40 280", "M112 220L84 270L96 340", "M170 290L140 340L150 400", "M222 322L196 380"].map(
       (crack) => drawStroke(crack, [3, 2, 0]),
     ),
+    drawClipped(
+      CLIFF,
+      drawRepeated(90, (index) =>
+        drawStroke(
+          `M${random(0, 250)} ${random(130, 400)}l-8 ${random(8, 16)}l2 ${random(8, 20)}`,
+          [0, random(1, 3), 0],
+          [INK.black, INK.gray, INK.green][index % 3],
+        ),
+      ),
+    ),
     drawIvyVine(random, "M-6 160C60 170 90 230 130 270S190 320 214 370", 11),
     drawIvyVine(random, "M0 230C50 240 50 310 110 360", 6),
+    [
+      "M620 20C560 60 520 110 490 150",
+      "M600 0C500 20 440 60 350 70",
+      "M480 0C400 10 320 50 230 100",
+      "M620 110C590 140 580 190 570 220",
+    ].map((path) =>
+      samplePath(path, 14).map(({ x, y }) =>
+        drawMapleLeaf(
+          {
+            x: x + random(-30, 30),
+            y: y + random(-30, 30),
+            scale: random(0.5, 0.7),
+            rotationDeg: random(60, 170),
+          },
+          mixInks(INK.crimson, INK.bark, random(0, 0.4)),
+        ),
+      ),
+    ),
     drawMapleBranch(random, "M620 60C570 80 550 130 540 180", 6, 3, 0.72),
     drawMapleBranch(random, "M470 42C380 14 260 24 150 62", 7, 5, 0.76),
     drawStroke("M620 6C560 40 520 30 470 44S420 66 400 84", [22, 13, 8], INK.bark),

@@ -29,8 +29,8 @@ const BIRD_BODY =
 function drawShore(random: Random): Layer {
   return [
     drawBand(0, 140, [
-      [0, INK.blue],
-      [0.55, INK.paleBlue],
+      [0, INK.paleBlue],
+      [0.5, INK.paper],
       [1, INK.peach],
     ]),
     drawShape("M-10 138V112C30 100 60 108 90 118S160 128 200 138Z", mixInks(INK.slate, INK.lavender, 0.5)),
@@ -62,45 +62,76 @@ function drawSoilCrumb(random: Random, x: number, y: number, radius: number): La
   ];
 }
 
-/** Draws a bundle of ice fibers that rises from the origin and lifts a cap of soil. */
+/** Draws a glassy bundle of ice fibers that rises from the origin to a broken top. */
 function drawIceColumn(random: Random, transform: Transform, height: number): Layer {
-  const lean = random(-10, 16);
+  const bend = random(-5, 5);
+  const tint = mixInks(INK.paleBlue, INK.aqua, random(0, 0.5));
   return drawGroup(
     transform,
-    drawRepeated(9, (index) => {
-      const x = (index - 4) * 3.8;
-      const rise = height + random(-5, 5);
-      const bottom = random(-3, 5);
-      const shade = index > 5 ? INK.paleBlue : INK.white;
-      return drawShape(
-        `M${x} ${bottom}q${-lean * 0.2} ${-rise / 2} ${lean} ${-rise}l2 -3l2 3q${-lean * 1.2} ${rise / 2} ${-lean} ${rise}Z`,
-        createGradient([
-          [0, INK.white],
-          [index % 3 ? 0.55 : 0.15, shade],
-          [1, INK.blue],
-        ]),
-        0.45,
-        INK.blue,
-      );
-    }),
-    drawLine(`M${-14 + lean * 0.3} ${-height * 0.6}q14 3 30 0`, 0.6, INK.white),
-    drawRepeated(4, (index) =>
-      drawSoilCrumb(random, lean - 10 + index * 8, -height - random(0, 5), random(4, 9)),
+    drawShape(
+      `M-7 0Q${bend - 7} ${-height / 2} -8 ${-height}l4 -5l2 4l4 -8l3 7l3 -2Q${bend + 7} ${-height / 2} 6 1L0 4Z`,
+      createGradient([
+        [0, INK.white],
+        [0.3, tint],
+        [0.8, INK.blue, 0.9],
+        [1, INK.indigo, 0.7],
+      ]),
+      0.6,
+      INK.white,
     ),
-    drawRepeated(4, (index) => drawSoilCrumb(random, -14 + index * 11, random(3, 8), random(3, 7))),
+    drawRepeated(5, (index) =>
+      drawStroke(
+        `M${index * 2.6 - 6} ${-height}q${bend} ${height / 2} 0 ${height * random(0.5, 1)}`,
+        [0.4, random(0.5, 2.2), 0],
+        index === 3 ? INK.blue : INK.white,
+      ),
+    ),
+    drawLine(`M${bend / 2 - 7} ${-height * random(0.3, 0.6)}l6 2l7 -3`, 0.7, INK.white),
   );
 }
 
-function drawIceRow(random: Random, path: string, count: number, scale: number): Layer {
-  return samplePath(path, count).map(({ x, y }) =>
-    drawIceColumn(random, { x: x + random(-6, 6), y: y + random(-6, 6), scale }, random(48, 78)),
-  );
+/** Draws a frosted crust of soil, whose front edge is `edge`, lifted by ice columns of `height`. */
+function drawLiftedCrust(random: Random, edge: string, count: number, height: number, scale: number): Layer {
+  const samples = samplePath(edge, count);
+  return [
+    samples.map(({ x, y }) =>
+      drawIceColumn(random, { x, y: y + height * scale, scale, rotationDeg: random(-6, 6) }, height - 2),
+    ),
+    [22, 15, 8, 0].map((depth) =>
+      samples.map(({ x, y }) => [
+        drawSoilCrumb(
+          random,
+          x + random(-6, 6) * scale,
+          y - (depth * 0.6 + random(0, 4)) * scale,
+          random(6, 11) * scale,
+        ),
+        drawSoilCrumb(random, x + random(-9, 9) * scale, y - depth * 0.6 * scale, random(2, 4) * scale),
+      ]),
+    ),
+    samples.map(({ x, y, index }) => [
+      index % 2
+        ? drawIceColumn(
+            random,
+            { x, y: y + (height + 8) * scale, scale: scale * 0.8, rotationDeg: random(-16, 16) },
+            height * random(0.25, 0.75),
+          )
+        : "",
+      drawRepeated(4, () =>
+        drawSoilCrumb(
+          random,
+          x + random(-10, 10) * scale,
+          y + (height + random(6, 16)) * scale,
+          random(2, 5) * scale,
+        ),
+      ),
+    ]),
+  ];
 }
 
 /** Draws a male Daurian redstart, with its feet at the origin. */
 function drawRedstart(): Layer {
   return drawGroup(
-    { x: 396, y: 186, scale: 1.22 },
+    { x: 352, y: 190, scale: 1.3 },
     drawLine("M-2 -18L-10 0m-9 2l9 -2l7 2M12 -20L8 1m-9 2l9 -2l7 2", 1.7),
     drawShape("M44 -44L104 -16L100 -8L40 -28Z", INK.orange, 0.8),
     drawStroke("M50 -41L104 -15", [3, 5, 4], INK.bark),
@@ -134,7 +165,7 @@ function drawRedstart(): Layer {
     drawLine("M14 -58L46 -41M16 -52L54 -35M12 -44L46 -33M-8 -62q6 2 10 8M-10 -55q5 2 9 8", 0.7, INK.gray),
     drawShape("M8 -60L22 -55L19 -51L22 -48L16 -46L15 -41L5 -47Z", INK.white),
     drawShape("M-47 -80L-60 -75L-46 -73Z", INK.black),
-    drawShape(createEllipsePath(-34, -78, 2.6), INK.black, 0.6, INK.gray),
+    drawShape(createEllipsePath(-34, -78, 2.4), INK.night, 0.4, INK.slate),
     drawCircle(-34.8, -78.8, 0.7, INK.white),
   );
 }
@@ -163,24 +194,17 @@ function drawOakLeaf(transform: Transform): Layer {
 }
 
 export const picture: Picture = {
-  description: "冷えこんだ朝の海辺で霜柱が黒い土を持ち上げ、そばの石にじょうびたきがとまっています。",
+  description: "冷えこんだ朝の海辺で霜柱が黒い土を持ち上げ、その上にじょうびたきがとまっています。",
   draw: (random) => [
     drawShore(random),
-    drawIceRow(random, "M-10 214L610 210", 36, 0.42),
-    drawShape(
-      "M322 276L334 222L368 190L428 184L470 206L496 272Z",
-      createGradient([
-        [0, INK.mist],
-        [0.2, INK.gray],
-        [0.7, INK.slate],
-      ]),
-      1.2,
-    ),
-    drawLine("M368 190L380 214L364 250M380 214L436 210L470 206M436 210L452 256", 0.9, INK.slate),
+    drawLiftedCrust(random, "M-10 188Q50 180 120 190", 22, 50, 0.36),
+    drawLiftedCrust(random, "M500 200Q560 188 610 194", 16, 56, 0.45),
+    drawLiftedCrust(random, "M-10 244Q30 232 84 246", 8, 60, 0.8),
+    drawLiftedCrust(random, "M150 226C220 190 330 204 450 222", 15, 84, 1.4),
     drawRedstart(),
-    drawIceRow(random, "M-10 270Q300 280 610 304", 19, 0.85),
-    drawIceRow(random, "M10 352Q160 376 330 366", 7, 1.65),
-    drawIceRow(random, "M550 396L610 390", 2, 1.4),
-    drawOakLeaf({ x: 392, y: 368, rotationDeg: -14, scale: 1.2, scaleY: 0.8 }),
+    drawOakLeaf({ x: 40, y: 374, rotationDeg: -12, scale: 1.15, scaleY: 0.75 }),
+    drawIceColumn(random, { x: 380, y: 378, rotationDeg: 80, scale: 1.2 }, 56),
+    drawIceColumn(random, { x: 330, y: 384, rotationDeg: -76 }, 40),
+    drawLiftedCrust(random, "M530 304Q570 284 620 290", 5, 60, 1.5),
   ],
 };

@@ -25,13 +25,15 @@ import {
 
 const TEPAL = "M3 0C6 -13 17 -17 26 -11Q31 -7 32 -2L36 0L32 2Q31 7 26 11C17 17 6 13 3 0Z";
 const BLADE_GREEN = mixInks(INK.green, INK.teal, 0.35);
-const HEADLAND = "M610 96C560 100 520 122 490 128L462 150L452 184L426 198L418 226L470 236L610 250Z";
+const HEADLAND =
+  "M610 92C580 90 560 108 536 110L514 126L500 128L494 152L480 158L476 186L462 192L456 216L478 224L500 220L520 234L556 232L610 252Z";
 
 function drawSeaFromCliff(random: Random): Layer {
   return [
     drawBand(0, 82, [
-      [0, INK.slate],
-      [1, INK.sand],
+      [0, INK.blue],
+      [0.7, INK.mist],
+      [1, INK.moon],
     ]),
     drawBand(80, 400, [
       [0, INK.night],
@@ -41,29 +43,29 @@ function drawSeaFromCliff(random: Random): Layer {
     drawRipples(random, { top: 86, bottom: 340 }, 56, mixInks(INK.blue, INK.paleBlue, 0.4)),
     drawShape("M610 50C570 54 550 76 520 84L500 104H610Z", INK.slate),
     drawRepeated(26, () =>
-      drawStroke(
-        `M${random(384, 560)} ${random(228, 274)}q16 10 34 2t34 4`,
-        [0, random(1.5, 4), 0],
-        INK.mist,
-      ),
+      drawStroke(`M${random(420, 590)} ${random(218, 280)}q10 4 20 0t20 2`, [0, random(1, 3), 0], INK.mist),
     ),
     drawShape(
       HEADLAND,
       createGradient([
         [0, INK.green],
-        [0.35, INK.brown],
-        [1, INK.bark],
+        [0.35, INK.slate],
+        [1, INK.night],
       ]),
       1,
     ),
     drawClipped(
       HEADLAND,
-      drawRepeated(24, () =>
-        drawStroke(`M${random(450, 610)} ${random(140, 210)}l-8 18l2 14l-8 16`, [0, 2, 0]),
+      drawRepeated(50, (index) =>
+        drawStroke(
+          `M${random(470, 610)} ${random(126, 220)}l${-random(2, 10)} ${random(8, 18)}l2 ${random(6, 16)}`,
+          [0, random(2, 6), 0],
+          index % 3 ? INK.night : INK.gray,
+        ),
       ),
       drawSpecks(random, { top: 98, bottom: 146, left: 470 }, 150, 1.2, INK.white),
     ),
-    drawShape("M440 276l8 -20l10 -6l8 16l10 12Z", INK.bark, 0.8),
+    drawShape("M440 276l5 -12l4 1l4 -14l7 2l3 13l7 2l6 10Z", INK.slate, 0.8),
     drawShape(
       "M-10 250C120 250 260 310 400 340S560 380 610 384V410H-10Z",
       createGradient([
@@ -71,7 +73,10 @@ function drawSeaFromCliff(random: Random): Layer {
         [0.6, INK.pine],
       ]),
     ),
-    samplePath("M0 270C120 270 260 330 400 356S560 392 610 396", 60).map(({ x, y }) => [
+    samplePath(
+      "M0 262C120 262 260 322 400 348S560 384 610 388M0 304C120 304 260 356 460 400M0 350C100 350 200 380 290 408",
+      110,
+    ).map(({ x, y }) => [
       drawRepeated(3, () =>
         drawStroke(
           `M${x} ${y + 20}q0 -24 ${random(-10, 16)} ${-random(34, 52)}`,
@@ -79,7 +84,7 @@ function drawSeaFromCliff(random: Random): Layer {
           mixInks(BLADE_GREEN, INK.aqua, random(0, 0.4)),
         ),
       ),
-      drawFlower({ x: x + random(-5, 8), y: y - random(4, 36), scale: 0.15 }, 0),
+      drawFlower({ x: x + random(-5, 8), y: y - random(4, 36), scale: random(0.1, 0.2), scaleY: 0.8 }, 0),
     ]),
   ];
 }
@@ -127,11 +132,11 @@ function drawFlower(transform: Transform, cupOffset: number): Layer {
 
 function drawUmbel(random: Random, transform: Transform, stem: string): Layer {
   const placements = [
-    { x: -8, y: -62 },
-    { x: 50, y: -40 },
-    { x: -56, y: -18 },
-    { x: 58, y: 22 },
-    { x: -4, y: 16 },
+    { x: 4, y: -48 },
+    { x: 50, y: -28 },
+    { x: -44, y: -26 },
+    { x: 54, y: 26 },
+    { x: -6, y: 12 },
   ];
   return drawGroup(
     transform,
@@ -146,9 +151,10 @@ function drawUmbel(random: Random, transform: Transform, stem: string): Layer {
           x,
           y,
           rotationDeg: (Math.atan2(y, x) * 180) / Math.PI - 90 + random(-14, 14),
-          scaleY: index === 4 ? 0.96 : random(0.7, 0.88),
+          scale: index === 4 ? 1.1 : 0.95,
+          scaleY: index === 4 ? 0.96 : random(0.62, 0.85),
         },
-        index === 4 ? 2 : 6,
+        index === 4 ? 2 : 7,
       ),
     ),
   );
@@ -180,8 +186,12 @@ export const picture: Picture = {
     drawSeaFromCliff(random),
     drawBlades(random, 60, 6, 330),
     drawBlades(random, 200, 8, 300),
-    drawUmbel(random, { x: 104, y: 226, scale: 0.78, rotationDeg: -12 }, "M-6 10Q-24 120 -50 260"),
-    drawUmbel(random, { x: 284, y: 160, scale: 1.28, rotationDeg: 6 }, "M-6 10Q-30 90 -26 220"),
-    drawBlades(random, 150, 3, 130),
+    drawUmbel(
+      random,
+      { x: 122, y: 232, scale: 0.9, rotationDeg: -12, isMirrored: true },
+      "M-6 10Q-10 120 20 240",
+    ),
+    drawUmbel(random, { x: 296, y: 166, scale: 1.45, rotationDeg: 6 }, "M-6 10Q-30 90 -26 220"),
+    drawBlades(random, 250, 4, 190),
   ],
 };

@@ -1,4 +1,5 @@
 import {
+  createEllipsePath,
   createGradient,
   drawBand,
   drawBlurred,
@@ -22,7 +23,7 @@ import {
 const RAINBOW_COLORS = [INK.vermilion, INK.orange, INK.yellow, INK.leaf, INK.blue, INK.violet];
 const CLOUD = mixInks(INK.slate, INK.gray, 0.4);
 const STACK =
-  "M420 330L432 270L424 236L440 200L438 172L462 150L498 146L522 164L530 204L552 222L560 262L610 280V340Z";
+  "M412 340L424 296L420 274L434 258L432 226L444 214L440 186L452 176L456 156L474 148L496 152L508 170L518 172L520 204L534 216L532 246L548 252L556 226L570 220L582 250L596 258L610 290V350Z";
 
 function drawRainbow(): Layer {
   return RAINBOW_COLORS.map((color, index) => {
@@ -33,27 +34,27 @@ function drawRainbow(): Layer {
       arc,
       [9.4, 9.4],
       createGradient([
-        [0.08, tint, 0],
-        [0.3, tint, 0.6],
-        [0.6, tint, 0.85],
-        [0.95, tint, 0.1],
+        [0.16, tint, 0],
+        [0.36, tint, 0.7],
+        [0.55, tint, 0.6],
+        [0.86, tint, 0],
       ]),
     );
   });
 }
 
-/** Draws a cloud bank whose billows hang from `edge`. */
+/** Draws a cloud bank above `edge`, which runs left to right, with a pale lining under its billows. */
 function drawCloudBank(random: Random, edge: string, color: string): Layer {
-  const billows = samplePath(edge, 17).map(
-    ({ x, y }, index) => `${index ? "A46 34 0 0 1" : "L"}${x + random(-14, 14)} ${y + random(-7, 7)}`,
+  const billows = samplePath(edge, 46).map(({ x, y }) =>
+    createEllipsePath(x, y + random(-8, 10), random(16, 54), random(5, 15)),
   );
-  const outline = `M660 -20${billows.join("")}V-20Z`;
+  const outline = `${edge}V-20H-50Z${billows.join("")}`;
   return [
-    drawBlurred(7, drawGroup({ y: 8, opacity: 0.6 }, drawShape(outline, color))),
+    drawBlurred(5, drawGroup({ y: 5, opacity: 0.55 }, drawShape(outline, mixInks(color, INK.mist, 0.5)))),
     drawShape(
       outline,
       createGradient([
-        [0, mixInks(color, INK.night, 0.5)],
+        [0.2, mixInks(color, INK.night, 0.45)],
         [1, color],
       ]),
     ),
@@ -66,9 +67,9 @@ function drawSeaStack(random: Random): Layer {
       STACK,
       createGradient(
         [
-          [0, INK.brown],
-          [0.6, INK.bark],
-          [1, INK.black],
+          [0, mixInks(INK.slate, INK.sand, 0.3)],
+          [0.5, INK.slate],
+          [1, INK.night],
         ],
         30,
       ),
@@ -76,17 +77,22 @@ function drawSeaStack(random: Random): Layer {
     ),
     drawClipped(
       STACK,
-      drawRepeated(34, (index) =>
+      drawShape(
+        "M480 150L474 190L486 214L476 256L490 284L482 350H540L548 252L530 160Z",
+        mixInks(INK.night, INK.slate, 0.25),
+      ),
+      drawRepeated(80, (index) =>
         drawStroke(
-          `M${random(430, 590)} ${random(140, 290)}l-7 14l3 12l-8 18`,
-          [0, 2.6, 0],
-          index % 3 ? INK.black : INK.rust,
+          `M${random(424, 600)} ${random(140, 320)}l${-random(4, 12)} ${random(2, 6)}l${random(-3, 2)} ${random(10, 28)}`,
+          [0.4, random(1, 3.4), 0],
+          index % 4 ? INK.night : INK.gray,
         ),
       ),
     ),
     drawStroke("M474 152C470 130 490 128 490 112S520 96 550 92", [8, 5, 2], INK.black),
-    drawStroke("M484 128Q510 128 548 124", [4, 1], INK.black),
+    drawStroke("M450 130Q470 138 484 128T548 124", [1, 4, 1], INK.black),
     [
+      { x: 452, y: 128 },
       { x: 502, y: 98 },
       { x: 546, y: 90 },
       { x: 548, y: 122 },
@@ -106,14 +112,14 @@ function drawSeaStack(random: Random): Layer {
 
 function drawBreaker(random: Random, transform: Transform): Layer {
   const crest = "M-150 30C-90 24 -60 -34 0 -42C24 -44 44 -32 48 -14";
-  const body = `${crest}C30 -26 14 -16 20 4C30 30 90 36 150 34V90H-150Z`;
+  const body = `${crest}C30 -26 14 -16 20 4C30 30 90 36 150 40Q0 130 -150 30Z`;
   return drawGroup(
     transform,
     drawShape(
       body,
       createGradient([
         [0, INK.aqua],
-        [0.25, INK.teal],
+        [0.25, mixInks(INK.teal, INK.slate, 0.5)],
         [0.6, INK.indigo],
         [1, INK.indigo, 0],
       ]),
@@ -150,8 +156,15 @@ export const picture: Picture = {
       [1, INK.sand],
     ]),
     drawRainbow(),
-    drawCloudBank(random, "M650 190C520 170 440 150 340 104S160 30 -50 60", mixInks(CLOUD, INK.gray, 0.6)),
-    drawCloudBank(random, "M650 110C500 110 400 70 300 44S100 0 -50 10", CLOUD),
+    drawCloudBank(random, "M-50 50C120 26 240 50 340 96S520 170 650 176", mixInks(CLOUD, INK.gray, 0.8)),
+
+    drawCloudBank(random, "M-50 14C100 4 200 24 300 50S500 104 650 104", CLOUD),
+    drawBlurred(
+      5,
+      ["M60 128Q170 116 300 134", "M110 186Q200 180 330 192"].map((wisp) =>
+        drawStroke(wisp, [0, 13, 9, 0], mixInks(INK.gray, INK.mist, 0.3)),
+      ),
+    ),
     drawShape("M-10 258V226L24 230L40 242L70 246L92 258Z", INK.slate),
     drawBand(254, 400, [
       [0, INK.slate],
@@ -159,20 +172,19 @@ export const picture: Picture = {
       [1, INK.night],
     ]),
     drawRipples(random, { top: 258, bottom: 330 }, 44, INK.mist),
-    drawBreaker(random, { x: 90, y: 280, scale: 0.4 }),
-    drawBreaker(random, { x: 270, y: 282, scale: 0.5 }),
-    drawSeaStack(random),
-    drawBreaker(random, { x: 392, y: 302, scale: 0.95 }),
-    drawBreaker(random, { x: 560, y: 350, scale: 0.95 }),
-    drawBreaker(random, { x: 170, y: 356, scale: 1.35 }),
-    [
-      { x: 300, y: 180, scale: 1 },
-      { x: 344, y: 204, scale: 0.7 },
-    ].map((transform) =>
-      drawGroup(
-        transform,
-        drawShape("M-20 -4Q-8 -10 0 0Q8 -14 22 -14Q10 -8 3 4L-4 5Q-8 -4 -20 -4Z", INK.white, 0.6),
-      ),
+    drawRepeated(7, (index) =>
+      drawBreaker(random, {
+        x: index * 72 + random(-16, 16),
+        y: 266 + (index % 3) * 14,
+        scale: 0.24 + (index % 3) * 0.14,
+        scaleY: 0.6,
+      }),
     ),
+    drawSeaStack(random),
+    drawSpecks(random, { top: 220, bottom: 320, left: 404, right: 470 }, 150, 2, INK.white),
+    drawBreaker(random, { x: 392, y: 318, scale: 0.95, rotationDeg: -12 }),
+    drawBreaker(random, { x: 540, y: 356, scale: 1.15, scaleY: 0.7 }),
+    drawRipples(random, { top: 350, bottom: 400, left: 220 }, 22, INK.paleBlue),
+    drawBreaker(random, { x: 170, y: 356, scale: 1.35 }),
   ],
 };

@@ -1,8 +1,8 @@
 import {
   createGradient,
+  createStrokeOutline,
   drawBand,
-  drawCircle,
-  drawClipped,
+  drawBlurred,
   drawGroup,
   drawLine,
   drawRepeated,
@@ -72,12 +72,12 @@ function drawLimb(random: Random, [x, y]: Point, angleDeg: number, length: numbe
 }
 
 function drawTree(random: Random): Layer {
-  const trunk = "M44 400C70 340 62 280 96 214";
+  const trunk = "M44 420C74 340 66 280 90 216";
   return [
     drawLimb(random, [88, 232], -88, 88, 14),
     drawLimb(random, [92, 222], -60, 80, 15),
     drawLimb(random, [78, 264], -38, 62, 8),
-    drawStroke(trunk, [66, 38, 30, 26, 18], INK.bark),
+    drawStroke(trunk, [74, 40, 30, 25, 16], INK.bark),
     drawRepeated(26, () => {
       const y = random(250, 390);
       return drawStroke(`M${80 - (y - 250) * 0.2 + random(-10, 10)} ${y}q0 10 -5 22`, [0, 1.6, 0], INK.rust);
@@ -85,64 +85,86 @@ function drawTree(random: Random): Layer {
   ];
 }
 
-/** Draws a traveler who leans into the wind and holds on to a sedge hat. */
-function drawTraveler(): Layer {
-  const cape =
-    "M-24 -88C-6 -98 20 -92 44 -96C56 -98 66 -104 76 -102C70 -92 72 -84 62 -78C66 -70 56 -62 48 -60C40 -48 10 -48 -14 -50C-24 -62 -28 -76 -24 -88Z";
-  return drawGroup(
-    { x: 384, y: 350, scale: 1.1 },
-    drawStroke("M14 -46L24 -24L44 -8", [15, 10, 6], INK.slate, 0.8),
-    drawStroke("M4 -48L-16 -28L-12 -2", [16, 11, 6], INK.slate, 0.8),
-    drawShape("M-8 -4V2H-26L-16 -5ZM42 -12L49 -7L38 3L33 2Z", INK.sand, 0.8),
-    drawShape("M-14 -56H26L40 -38Q10 -30 -14 -36Z", INK.rust, 0.8),
-    drawShape(cape, INK.indigo),
-    drawClipped(
-      cape,
-      drawRepeated(11, (index) =>
-        drawLine(
-          `M-26 ${-96 + index * 1.4}Q${10 - index * 3} ${-92 + index * 7} 80 ${-104 + index * 7}`,
-          1,
-          INK.paleBlue,
+/** Draws a traveler in a straw cape who leans into the wind, face hidden under a sedge hat. */
+function drawTraveler(random: Random): Layer {
+  const drawStrawTier = (path: string, count: number): Layer =>
+    samplePath(path, count).map(({ x, y, progress }) =>
+      drawShape(
+        createStrokeOutline(
+          `M${x} ${y}q12 ${4 + progress * 10} ${random(30, 44) - progress * 10} ${random(0, 8) + progress * 12}`,
+          [4, 3.4, 0],
         ),
+        mixInks(INK.ochre, INK.moon, random(0, 0.7)),
+        0.4,
+        INK.brown,
+      ),
+    );
+  return drawGroup(
+    { x: 392, y: 356, scale: 1.08 },
+    drawLine("M-42 -72L-50 2", 2, INK.bark),
+    drawShape(
+      "M8 -52C10 -40 14 -30 20 -25L38 -11L32 -1L35 1L45 -11C40 -18 36 -28 29 -32L26 -52Z",
+      INK.night,
+      0.7,
+    ),
+    drawShape(
+      "M-6 -54C-12 -46 -20 -38 -20 -30L-17 -5L-27 -1V1H-10L-11 -6C-9 -14 -7 -22 -10 -29L12 -46Z",
+      INK.indigo,
+      0.7,
+    ),
+    drawLine("M-28 2H-9M34 3L47 -11M-19 -26l10 1M23 -23l7 -7", 1.6, INK.sand),
+    drawShape("M-26 -94C0 -100 26 -76 40 -46Q14 -34 -12 -46C-20 -60 -28 -76 -26 -94Z", INK.indigo, 0.8),
+    drawShape("M-20 -84L-42 -70L-40 -63L-26 -64Q-18 -54 -10 -62Z", INK.blue, 0.8),
+    drawShape("M-41 -70q-7 0 -6 6q3 3 7 1Z", INK.peach, 0.6),
+    drawStrawTier("M18 -80Q14 -62 -4 -58", 14),
+    drawStrawTier("M0 -93Q2 -74 -14 -70", 14),
+    drawStrawTier("M-18 -100Q-16 -86 -24 -82", 11),
+    drawGroup(
+      { x: -28, y: -98, rotationDeg: -36 },
+      drawShape(
+        "M-31 3Q-14 -6 0 -16Q14 -6 31 3Q0 16 -31 3Z",
+        createGradient([
+          [0, INK.moon],
+          [1, INK.sand],
+        ]),
+        0.9,
+      ),
+      drawRepeated(9, (index) =>
+        drawLine(`M0 -16L${(index - 4) * 6.5} ${9 - (index - 4) ** 2 / 4}`, 0.4, INK.rust),
       ),
     ),
-    drawLine(cape, 0.9),
-    drawCircle(-27, -90, 8, INK.peach, 0.7),
-    drawStroke("M-14 -74L-34 -66L-46 -80", [12, 9, 5], INK.indigo, 0.8),
-    drawShape(
-      "M-54 -76L-43 -108L-10 -118Q-24 -90 -54 -76Z",
-      createGradient([
-        [0, INK.moon],
-        [1, INK.ochre],
-      ]),
-      0.9,
-    ),
-    drawLine("M-43 -108L-44 -82M-43 -108L-34 -89M-43 -108L-24 -98M-43 -108L-16 -108", 0.5, INK.rust),
-    drawCircle(-47, -81, 3.2, INK.peach, 0.7),
   );
 }
 
 export const picture: Picture = {
-  description: "北風が海辺のけやきをしならせて木の葉を吹き払い、旅人が笠を押さえて歩いています。",
+  description: "北風が海辺のけやきをしならせて木の葉を吹き払い、蓑笠の旅人が身をかがめて歩いています。",
   draw: (random) => [
     drawBand(0, 290, [
-      [0, INK.slate],
-      [0.35, INK.paleBlue],
+      [0, INK.indigo],
+      [0.4, mixInks(INK.blue, INK.gray, 0.6)],
       [0.9, INK.paper],
     ]),
+    drawShape(
+      "M420 278C460 270 490 246 520 240S570 256 610 250V278Z",
+      createGradient([
+        [0.1, INK.white],
+        [0.7, INK.slate],
+      ]),
+    ),
     drawBand(276, 370, [
       [0, INK.indigo],
       [1, INK.teal],
     ]),
     drawRipples(random, { top: 280, bottom: 350 }, 60, INK.white),
-    GUSTS.map((gust) =>
-      drawRepeated(5, (index) =>
+    GUSTS.map((gust) => [
+      drawBlurred(7, drawGroup({ opacity: 0.55 }, drawStroke(gust, [0, 30, 10, 24, 0], INK.white))),
+      drawRepeated(2, () =>
         drawGroup(
-          { x: random(-50, 20), y: index * 6 - 6, opacity: 0.8 },
-          drawStroke(gust, [0, 0.4, 2, 0.6, 1.4, 0], INK.white),
+          { x: random(-140, 0), y: random(-24, 24), rotationDeg: random(-3, 5) },
+          drawStroke(gust, [0, 0, 1.6, 0.3, 0], INK.white),
         ),
       ),
-    ),
+    ]),
     drawShape(
       "M-10 316C120 306 260 336 400 336S560 350 610 356V410H-10Z",
       createGradient([
@@ -153,7 +175,7 @@ export const picture: Picture = {
       0.9,
     ),
     drawTree(random),
-    drawTraveler(),
+    drawTraveler(random),
     drawRepeated(130, () =>
       drawStroke(
         `M${random(-40, 600)} ${random(384, 412)}q6 ${-random(14, 30)} ${random(30, 60)} ${-random(14, 32)}`,
@@ -162,7 +184,7 @@ export const picture: Picture = {
       ),
     ),
     GUSTS.map((gust, index) =>
-      samplePath(gust, 14).map(({ x, y, progress }) =>
+      samplePath(gust, 22).map(({ x, y, progress }) =>
         drawLeaf(
           random,
           x + random(-16, 16),
@@ -171,6 +193,9 @@ export const picture: Picture = {
         ),
       ),
     ),
-    drawRepeated(9, () => drawLeaf(random, random(150, 590), random(230, 370), 0.26)),
+    drawRepeated(22, () => drawLeaf(random, random(150, 590), random(200, 380), random(0.18, 0.34))),
+    drawLeaf(random, 470, 190, 1.5),
+    drawLeaf(random, 380, 90, 1.3),
+    drawLeaf(random, 226, 256, 1.1),
   ],
 };

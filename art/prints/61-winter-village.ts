@@ -3,6 +3,7 @@ import {
   createGradient,
   createRectanglePath,
   drawBand,
+  drawBlurred,
   drawGroup,
   drawLine,
   drawRepeated,
@@ -26,7 +27,25 @@ const SNOW = createGradient([
 const TIMBER = mixInks(INK.bark, INK.slate, 0.25);
 const WATER_LINE = 306;
 
-function drawOvercastSky(): Layer {
+/** Draws a cloud bank above `edge`, which runs left to right, with a pale lining under its billows. */
+function drawCloudBank(random: Random, edge: string, color: string): Layer {
+  const billows = samplePath(edge, 46).map(({ x, y }) =>
+    createEllipsePath(x, y + random(-8, 10), random(16, 54), random(5, 15)),
+  );
+  const outline = `${edge}V-20H-50Z${billows.join("")}`;
+  return [
+    drawBlurred(5, drawGroup({ y: 5, opacity: 0.55 }, drawShape(outline, mixInks(color, INK.mist, 0.5)))),
+    drawShape(
+      outline,
+      createGradient([
+        [0.2, mixInks(color, INK.night, 0.45)],
+        [1, color],
+      ]),
+    ),
+  ];
+}
+
+function drawOvercastSky(random: Random): Layer {
   return [
     drawBand(0, 262, [
       [0, INK.slate],
@@ -34,19 +53,9 @@ function drawOvercastSky(): Layer {
       [0.9, INK.mist],
       [1, INK.sand],
     ]),
-    [
-      "M-10 190C100 170 300 230 380 204C400 222 450 220 470 206C500 226 570 222 610 200",
-      "M-10 110C100 130 240 170 320 140C350 166 420 164 450 142C490 170 570 160 610 134",
-      "M-10 40C60 80 150 74 190 56C230 96 320 92 360 68C410 104 500 96 530 72C560 86 590 86 610 76",
-    ].map((edge, index) =>
-      drawShape(
-        `${edge}V-10H-10Z`,
-        createGradient([
-          [0.3, INK.night],
-          [1, mixInks(INK.slate, INK.gray, 0.5 - index * 0.25)],
-        ]),
-      ),
-    ),
+    drawCloudBank(random, "M-50 190C200 190 400 214 650 200", INK.gray),
+    drawCloudBank(random, "M-50 110C200 120 380 170 650 136", mixInks(INK.slate, INK.gray, 0.45)),
+    drawCloudBank(random, "M-50 30C160 70 400 50 650 84", INK.slate),
   ];
 }
 
@@ -161,7 +170,7 @@ function drawMooredBoat(): Layer {
 export const picture: Picture = {
   description: "重い雲が空をふさぎ、雪をかぶった舟屋の並ぶ入り江に窓の灯りが映っています。",
   draw: (random) => [
-    drawOvercastSky(),
+    drawOvercastSky(random),
     drawHillside(random),
     drawBand(260, 400, [
       [0, INK.gray],

@@ -22,9 +22,9 @@ import {
 const FUR = mixInks(INK.black, INK.night, 0.3);
 const FUR_SHEEN = mixInks(INK.slate, INK.black, 0.2);
 const TRUNK =
-  "M150 -10C160 60 140 130 110 200C92 260 60 320 10 370H620C560 320 530 260 520 190C506 120 500 60 512 -10Z";
+  "M214 -10C206 40 190 70 160 112C136 146 116 170 108 220C100 270 70 330 10 380H640V330C580 290 556 220 560 150C562 90 580 40 600 -10Z";
 const DEN =
-  "M140 352C124 290 140 210 190 160C230 116 280 84 326 76C380 90 440 130 470 190C496 250 496 310 484 352Z";
+  "M134 368C122 320 136 280 134 250C140 208 168 186 190 158C226 134 262 130 296 108C330 100 350 76 376 62C384 92 412 104 432 128C462 150 466 184 482 214C498 260 486 310 500 368Z";
 const BODY =
   "M246 212C274 168 310 160 336 156C390 142 440 172 456 226C466 270 460 304 440 326C400 340 300 338 240 322Z";
 const HEAD =
@@ -49,13 +49,17 @@ function drawSnowyCoast(random: Random): Layer {
       [0, INK.white],
       [0.6, INK.paleBlue],
     ]),
-    [
-      "M40 270C46 180 30 90 44 -10",
-      "M42 130Q66 90 100 70",
-      "M40 80Q20 50 -6 44",
-      "M570 260C564 170 580 80 572 -10",
-      "M572 110Q548 70 530 60",
-    ].map((limb) => drawStroke(limb, limb.includes("C") ? [13, 7] : [5, 1], INK.slate)),
+    drawShape(
+      "M-10 162V122C20 116 40 140 70 146L110 162Z",
+      createGradient([
+        [0, INK.white],
+        [1, INK.gray],
+      ]),
+    ),
+    ["M210 60C150 70 110 30 30 44", "M130 50Q100 70 64 92", "M100 42Q84 16 50 6"].map((limb, index) => [
+      drawStroke(limb, [index ? 5 : 16, 1.5], INK.bark),
+      drawGroup({ y: index ? -3 : -6 }, drawStroke(limb, [index ? 2 : 9, 5, 6, 0], INK.white)),
+    ]),
   ];
 }
 
@@ -75,42 +79,44 @@ function drawHollowTree(random: Random): Layer {
     ),
     drawClipped(
       TRUNK,
-      drawRepeated(150, (index) => {
-        const [offset, y] = [random(-210, 210), random(-50, 320)];
+      drawRepeated(330, (index) => {
+        const [offset, y] = [random(-210, 270), random(-50, 320)];
         const flare = offset * (0.02 + Math.max(y, 0) / 1700);
         return drawStroke(
-          `M${326 + offset + flare * 1.5} ${y}q${random(-5, 5)} 36 ${flare} 76`,
+          `M${326 + offset + flare * 1.5} ${y}q${random(-5, 5)} 36 ${flare - 8} 76`,
           [0, random(1, 3.4), 0],
-          index % 3 ? INK.bark : INK.gray,
+          index % 4 ? INK.black : INK.gray,
         );
       }),
     ),
     drawLine(DEN, 20, INK.bark),
-    drawLine(DEN, 13, mixInks(INK.rust, INK.sand, 0.3)),
+    drawStroke(DEN, [6, 18, 8, 16, 6, 20, 10, 14, 0, 0], mixInks(INK.brown, INK.sand, 0.4)),
     drawShape(
       DEN,
       createGradient([
-        [0, INK.bark],
-        [0.3, INK.rust],
-        [0.75, INK.ochre],
+        [0.05, INK.black],
+        [0.35, INK.brown],
+        [0.8, mixInks(INK.rust, INK.ochre, 0.6)],
       ]),
       1.6,
     ),
     drawClipped(
       DEN,
-      drawRepeated(22, (index) =>
+      drawRepeated(90, () =>
         drawStroke(
-          `M${300 + index * 2} 60Q${40 + index * 26} 170 ${120 + index * 18} 360`,
-          [2, 1, 0],
-          INK.brown,
+          `M${random(130, 500)} ${random(60, 300)}q${random(-9, 3)} 30 -6 ${random(40, 80)}`,
+          [0, random(1, 3), 0],
+          INK.bark,
         ),
       ),
     ),
     drawShape(
-      "M176 160C214 108 270 66 326 58C380 68 430 104 460 150C440 142 430 124 412 120C390 98 356 90 326 82C296 88 280 106 256 110C226 126 204 154 176 160Z",
+      "M206 -10C200 40 180 70 152 108C128 142 108 168 100 220C114 206 116 186 130 176C136 156 152 150 160 130C178 118 180 96 196 82C204 56 222 30 222 -10Z",
       INK.white,
-      0.8,
-      INK.slate,
+    ),
+    drawShape(
+      "M170 164C190 130 240 120 280 100C312 90 334 70 362 58C352 78 334 84 320 96C296 102 282 118 258 122C232 136 204 138 192 152Z",
+      INK.white,
     ),
   ];
 }
@@ -180,9 +186,9 @@ function drawBear(random: Random): Layer {
     ),
     drawShape("M164 284C168 276 184 276 191 283C191 292 182 298 175 298C168 296 163 291 164 284Z", INK.black),
     drawStroke("M169 283Q176 279 184 282", [0, 1.6, 0], INK.gray),
-    drawStroke("M175 297C180 308 204 304 226 296", [1.6, 1.4, 0]),
+    drawStroke("M175 297C178 306 200 301 222 302", [1.6, 1.4, 0]),
     ["M222 253Q231 260 243 253", "M188 248Q193 254 200 251"].map((eyelid) =>
-      drawStroke(eyelid, [0.4, 2, 0], INK.sand),
+      drawStroke(eyelid, [0.4, 1.8, 0], INK.gray),
     ),
     drawRepeated(5, (index) => [
       drawStroke(
@@ -199,15 +205,33 @@ function drawBear(random: Random): Layer {
   ];
 }
 
+function drawBambooGrass(random: Random, transform: Transform): Layer {
+  const culm = "M0 0Q-4 -60 26 -100";
+  return drawGroup(
+    transform,
+    drawStroke(culm, [2.6, 1.2], INK.green),
+    samplePath(culm, 7)
+      .slice(3)
+      .map(({ x, y, index }) =>
+        drawGroup(
+          { x, y, isMirrored: index % 2 === 1, rotationDeg: random(0, 40), scale: random(0.8, 1.05) },
+          drawShape("M0 0C12 -11 36 -8 54 5C34 8 12 9 0 0Z", INK.sand, 0.6),
+          drawShape("M0 0C12 -7 32 -5 47 3C32 5 12 6 0 0Z", INK.green),
+          drawStroke("M4 -4Q24 -10 44 -2", [0, 6, 0], INK.white),
+        ),
+      ),
+  );
+}
+
 export const picture: Picture = {
   description: "雪の降る海辺の森で、月の輪熊が大木のうろにこもり、落ち葉の上で丸くなって眠っています。",
   draw: (random) => [
     drawSnowyCoast(random),
     drawHollowTree(random),
     drawBear(random),
-    drawRepeated(70, (index) =>
+    drawRepeated(130, (index) =>
       drawGroup(
-        { x: random(136, 480), y: random(350, 364), rotationDeg: random(-40, 40) },
+        { x: random(136, 480), y: random(346, 372), rotationDeg: random(-40, 40) },
         drawShape(
           "M-12 0Q0 -10 12 0Q0 9 -12 0H10",
           [INK.rust, INK.ochre, INK.orange][index % 3],
@@ -225,6 +249,11 @@ export const picture: Picture = {
       0.8,
       INK.slate,
     ),
+    [
+      { x: 10, y: 410, scale: 1.35 },
+      { x: 50, y: 414, rotationDeg: 16 },
+      { x: 590, y: 410, isMirrored: true, scale: 1.2 },
+    ].map((transform) => drawBambooGrass(random, transform)),
     [{ right: 150 }, { left: 480 }, { bottom: 100 }].map((area) =>
       drawSpecks(random, { top: 0, bottom: 340, ...area }, 60, 2.6, INK.white),
     ),

@@ -21,7 +21,7 @@ import {
 } from "../toolkit";
 
 const BODY =
-  "M-204 10C-208 -6 -190 -16 -170 -24C-140 -38 -110 -56 -60 -59C10 -61 90 -36 150 -15L170 -16V16L150 14C100 30 40 49 -30 49C-80 49 -120 44 -150 34C-170 30 -190 31 -201 22L-198 16C-188 22 -168 18 -144 10C-166 4 -186 0 -196 4L-199 13Z";
+  "M-208 17C-216 0 -194 -12 -170 -22C-140 -36 -110 -56 -60 -59C10 -61 90 -36 150 -15L170 -16V16L150 14C100 30 40 49 -30 49C-80 49 -120 42 -150 30C-168 25 -186 27 -197 20L-197 12C-188 19 -168 13 -144 9C-166 3 -188 1 -200 6Z";
 const OLIVE = mixInks(INK.green, INK.ochre, 0.35);
 const BAR_COLOR = mixInks(INK.crimson, INK.violet, 0.2);
 const TAIL =
@@ -55,13 +55,8 @@ function drawSalmon(random: Random, transform: Transform): Layer {
     drawFin("M-28 -56L-4 -92C10 -86 24 -66 36 -48Z", [-30, -26]),
     drawShape("M100 -31C108 -44 122 -42 124 -34L118 -24Z", INK.pine, 1),
     drawFin("M70 34L98 64C110 54 118 38 124 20Z", [66, 10]),
-    drawShape("M-197 4L-140 6V14L-196 21Z", INK.bark),
-    drawRepeated(6, (index) =>
-      drawShape(
-        `M${-194 + index * 7} ${2 + index * 0.6}l2 6l2 -5ZM${-193 + index * 7} ${21 - index * 0.9}l1 -6l3 5Z`,
-        INK.white,
-      ),
-    ),
+    drawShape("M-186 2L-140 5V14L-184 19Q-178 10 -186 2Z", INK.bark),
+    drawShape("M-197 4l2 5l1 -5ZM-190 3l2 4l1 -4ZM-190 17l1 -5l2 5Z", INK.sand),
     drawShape(
       BODY,
       createGradient([
@@ -73,16 +68,25 @@ function drawSalmon(random: Random, transform: Transform): Layer {
     ),
     drawClipped(
       BODY,
+      drawStroke(
+        "M-100 4Q20 14 160 2",
+        [50, 60, 14],
+        createGradient([
+          [0, BAR_COLOR, 0],
+          [0.5, BAR_COLOR, 0.35],
+          [1, BAR_COLOR, 0],
+        ]),
+      ),
       drawRepeated(10, (index) => {
         const height = 44 - index * 3 + random(-6, 6);
         const x = -88 + index * 24 + random(-4, 4);
         return drawStroke(
           `M${x} ${-height}q${random(-10, 10)} ${height / 2} 0 ${height}t${random(-6, 6)} ${height}`,
-          [0, 8, random(6, 12), 20, random(8, 15), 16, 0],
+          [0, random(6, 14), random(10, 18), random(12, 24), random(8, 18), random(6, 14), 0],
           createGradient([
-            [0, INK.bark],
-            [0.45, BAR_COLOR],
-            [1, index % 3 ? INK.rose : INK.slate],
+            [0, INK.bark, 0.6],
+            [0.45, BAR_COLOR, 0.9],
+            [1, index % 3 ? INK.rose : INK.slate, 0.5],
           ]),
         );
       }),
@@ -107,7 +111,7 @@ function drawSalmon(random: Random, transform: Transform): Layer {
       drawLine("M-160 28Q-134 36 -116 30M-146 34Q-130 41 -118 37", 0.6),
     ),
     drawLine(BODY, 1.2),
-    drawCircle(-156, -12, 4.8, INK.ochre, 0.8),
+    drawCircle(-156, -12, 4.2, INK.sand, 0.7),
     drawCircle(-156.5, -12, 3, INK.black),
     drawFin("M-104 26C-84 24 -62 36 -48 54C-66 62 -92 48 -104 32Z", [-108, 25]),
     drawFin("M0 44C18 44 32 54 40 66C22 70 8 60 0 48Z", [-3, 42]),

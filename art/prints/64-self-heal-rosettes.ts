@@ -1,7 +1,5 @@
 import {
-  createEllipsePath,
   createGradient,
-  createRadialGradient,
   createSplinePath,
   drawBand,
   drawBlurred,
@@ -28,82 +26,60 @@ const LEAF =
 const SNOW_SHADOW = mixInks(INK.paleBlue, INK.lavender, 0.35);
 const BRACT = "M-13 0C-15 -10 -7 -14 -2 -15L0 -21L2 -15C7 -14 15 -10 13 0Q0 7 -13 0Z";
 
-function drawSnowAndShore(random: Random): Layer {
-  const snowEdge = "M330 -10C380 30 420 20 456 62S540 96 560 140S600 170 610 176";
+function drawThawedGround(random: Random): Layer {
   return [
     drawBand(0, 400, [
-      [0, INK.white],
-      [0.6, mixInks(INK.white, SNOW_SHADOW, 0.35)],
-      [1, SNOW_SHADOW],
+      [0, mixInks(INK.bark, INK.slate, 0.3)],
+      [1, INK.bark],
     ]),
-    drawRepeated(22, () =>
+    drawRepeated(260, () =>
       drawStroke(
-        `M${random(-60, 560)} ${random(0, 400)}q40 -4 70 14t70 16`,
-        [0, random(1, 4), 0],
-        mixInks(SNOW_SHADOW, INK.white, 0.3),
+        `M${random(0, 600)} ${random(0, 400)}q${random(-10, 30)} ${random(-20, 20)} ${random(20, 70)} ${random(-50, 40)}`,
+        [0.4, 1.8, 0],
+        mixInks(INK.brown, INK.sand, random(0, 0.6)),
       ),
     ),
-    drawSpecks(random, { top: 0, bottom: 400 }, 500, 0.9, SNOW_SHADOW),
-    drawShape(`${snowEdge}V-10Z`, mixInks(INK.slate, INK.sand, 0.35), 0.8, INK.slate),
-    drawGroup(
-      { x: 22, y: -20 },
-      drawShape(
-        `${snowEdge}V-10Z`,
-        createGradient(
-          [
-            [0.35, INK.indigo],
-            [0.6, INK.aqua],
-          ],
-          135,
-        ),
-      ),
-      [0, 14, 30].map((offset) =>
-        drawGroup(
-          { x: offset, y: -offset },
-          drawStroke(
-            snowEdge,
-            [2, 5, 1, 6, 2, 4].map((width) => width / (1 + offset / 14)),
-            INK.white,
-          ),
-        ),
-      ),
+    drawSpecks(random, { top: 0, bottom: 400 }, 700, 1.2, INK.mist),
+  ];
+}
+
+/** Draws thin snow inside `outline`, with a granular melting edge. */
+function drawSnowPatch(random: Random, outline: string): Layer {
+  const edge = createSplinePath(
+    samplePath(outline, 90).map(({ x, y }): Point => [x + random(-4, 4), y + random(-4, 4)]),
+    true,
+  );
+  return [
+    drawGroup({ x: 2, y: 4 }, drawShape(edge, mixInks(SNOW_SHADOW, INK.slate, 0.3))),
+    drawShape(edge, INK.white),
+    drawClipped(
+      edge,
+      drawBlurred(9, drawLine(edge, 16, SNOW_SHADOW)),
+      drawSpecks(random, { top: 0, bottom: 400 }, 900, 0.9, SNOW_SHADOW),
+    ),
+    samplePath(outline, 600).map(({ x, y }) =>
+      drawCircle(x + random(-11, 11), y + random(-11, 11), random(0.4, 1.6), INK.white),
     ),
   ];
 }
 
-function drawThawedSoil(random: Random, x: number, y: number, radius: number): Layer {
-  const outline = createSplinePath(
-    samplePath(createEllipsePath(0, 0, radius), 20)
-      .slice(1)
-      .map((point): Point => {
-        const ratio = random(0.82, 1.1);
-        return [x + point.x * ratio, y + point.y * ratio];
-      }),
-    true,
-  );
-  return [
-    drawBlurred(4, drawLine(outline, 14, SNOW_SHADOW)),
+function drawScallopShell(transform: Transform): Layer {
+  const outline = "M-8 2L-9 -5L-5 -7L-22 -24C-18 -46 18 -46 22 -24L5 -7L9 -5L8 2Z";
+  return drawGroup(
+    transform,
     drawShape(
       outline,
-      createRadialGradient([
-        [0.4, INK.bark],
-        [1, mixInks(INK.brown, INK.slate, 0.4)],
+      createGradient([
+        [0, INK.rose],
+        [0.7, INK.paper],
       ]),
+      0.8,
     ),
     drawClipped(
       outline,
-      drawSpecks(
-        random,
-        { top: y - radius, bottom: y + radius, left: x - radius, right: x + radius },
-        radius * 3,
-        1.3,
-        INK.mist,
-      ),
+      drawRepeated(11, (index) => drawLine(`M0 0L${(index - 5) * 7} -44`, 0.6, INK.rust)),
     ),
-    samplePath(outline, 140).map((point) =>
-      drawCircle(point.x + random(-3, 3), point.y + random(-3, 3), random(0.6, 2.2), INK.white),
-    ),
-  ];
+  );
 }
 
 /** Draws opposite leaf pairs, each turned about a quarter from the older pair below it. */
@@ -116,12 +92,13 @@ function drawRosette(random: Random, transform: Transform, pairCount: number): L
       const color = mixInks(
         INK.green,
         mixInks(INK.leaf, INK.paleGreen, youth * 0.6),
-        Math.min(1, youth * 1.6),
+        Math.min(1, 0.35 + youth * 1.4),
       );
       return drawGroup(
         {
           rotationDeg: pair * 90 + Math.floor(pair / 2) * 41 + (index % 2) * 180 + random(-7, 7),
-          scale: 1 - youth ** 1.6 * 0.8,
+          scale: (1 - youth ** 1.6 * 0.8) * random(0.86, 1.08),
+          scaleY: random(0.75, 1.05),
         },
         drawShape(
           LEAF,
@@ -129,7 +106,7 @@ function drawRosette(random: Random, transform: Transform, pairCount: number): L
             [
               [0.1, INK.paleGreen],
               [0.45, color],
-              [1, pair < 2 ? mixInks(color, INK.violet, 0.5) : color],
+              [1, pair < 2 ? mixInks(color, INK.crimson, 0.3) : color],
             ],
             0,
           ),
@@ -145,7 +122,11 @@ function drawRosette(random: Random, transform: Transform, pairCount: number): L
         pair < 4
           ? samplePath(LEAF, 60)
               .slice(10, 50)
-              .map(({ x, y }) => drawCircle(x, y * random(0.85, 1), random(0.4, 1.2), INK.white))
+              .map(({ x, y }) =>
+                drawRepeated(4, () =>
+                  drawCircle(x + random(-2, 2), y * random(0.7, 1.05), random(0.25, 0.8), INK.white),
+                ),
+              )
           : "",
       );
     }),
@@ -200,17 +181,24 @@ function drawDrySpike(transform: Transform): Layer {
 }
 
 export const picture: Picture = {
-  description: "渚の薄雪を割って靫草の緑の若葉が広がり、かたわらに枯れた花穂が残っています。",
+  description: "貝殻の落ちた海辺の薄雪を割って靫草の緑の若葉が広がり、かたわらに枯れた花穂が残っています。",
   draw: (random) => [
-    drawSnowAndShore(random),
-    drawThawedSoil(random, 232, 196, 122),
-    drawThawedSoil(random, 66, 330, 68),
-    drawThawedSoil(random, 78, 66, 46),
-    drawThawedSoil(random, 384, 336, 50),
-    drawRosette(random, { x: 66, y: 330, scale: 0.92, rotationDeg: 50 }, 6),
-    drawRosette(random, { x: 78, y: 66, scale: 0.62, rotationDeg: 10 }, 5),
-    drawRosette(random, { x: 384, y: 336, scale: 0.68, rotationDeg: 70 }, 5),
-    drawRosette(random, { x: 232, y: 196, scale: 1.6, rotationDeg: 18 }, 9),
-    drawDrySpike({ x: 466, y: 204, rotationDeg: -12, scale: 1.12 }),
+    drawThawedGround(random),
+    drawRosette(random, { x: 46, y: 250, scale: 0.95, rotationDeg: 50 }, 7),
+    drawRosette(random, { x: 100, y: 96, scale: 0.72, rotationDeg: 10 }, 6),
+    drawRosette(random, { x: 372, y: 342, scale: 0.9, rotationDeg: 70 }, 7),
+    drawRosette(random, { x: 350, y: 130, scale: 0.5, rotationDeg: 30 }, 4),
+    drawScallopShell({ x: 246, y: 384, rotationDeg: 24 }),
+    drawSnowPatch(
+      random,
+      "M-20 -20H620V420H470C480 380 430 350 436 310C400 290 380 260 396 220C376 190 420 150 396 104C370 60 320 84 284 58C240 34 200 70 160 44C110 10 70 70 -20 84Z",
+    ),
+    drawSnowPatch(
+      random,
+      "M-20 304C30 280 70 320 110 306C150 310 150 350 186 362C200 380 196 400 210 420H-20Z",
+    ),
+    drawRosette(random, { x: 236, y: 200, scale: 1.62, rotationDeg: 18 }, 9),
+    drawDrySpike({ x: 538, y: 270, rotationDeg: 14, scale: 0.76 }),
+    drawDrySpike({ x: 462, y: 178, rotationDeg: -2, scale: 1.12 }),
   ],
 };

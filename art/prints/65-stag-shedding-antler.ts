@@ -3,6 +3,7 @@ import {
   createGradient,
   createRectanglePath,
   drawBand,
+  drawCircle,
   drawClipped,
   drawGroup,
   drawLine,
@@ -63,11 +64,24 @@ function drawAntler(transform: Transform): Layer {
 function drawSnowfield(random: Random): Layer {
   return [
     drawBand(0, 240, [
-      [0, INK.violet],
-      [0.3, INK.rose],
+      [0, INK.slate],
+      [0.35, mixInks(INK.lavender, INK.peach, 0.4)],
       [0.7, INK.peach],
       [1, INK.moon],
     ]),
+    drawCircle(
+      268,
+      128,
+      84,
+      createGradient([
+        [0, mixInks(INK.vermilion, INK.orange, 0.5)],
+        [0.6, INK.orange, 0.6],
+        [1, INK.peach, 0],
+      ]),
+    ),
+    ["M330 84q140 -10 290 0", "M400 104q100 -6 220 2", "M-20 116q100 -10 220 0"].map((cloud) =>
+      drawStroke(cloud, [0, 7, 4, 9, 0], mixInks(INK.peach, INK.moon, 0.6)),
+    ),
     drawShape(
       "M-10 236V200L30 184L52 192L96 160L118 172L140 166L190 204L230 212L290 236Z",
       createGradient([
@@ -75,9 +89,12 @@ function drawSnowfield(random: Random): Layer {
         [1, INK.lavender],
       ]),
     ),
-    drawShape(
-      "M96 160L92 182L108 196L104 216L132 190L118 172ZM140 166L146 196L170 218L190 204ZM30 184L28 206L48 220L52 192Z",
-      mixInks(INK.lavender, INK.blue, 0.25),
+    samplePath("M0 198L30 186L52 194L96 162L118 174L140 168L190 206L230 214", 34).map(({ x, y }) =>
+      drawStroke(
+        `M${x} ${y + 2}l${random(-5, 7)} 9l${random(-8, 10)} ${random(0.2, 0.7) * (226 - y)}`,
+        [0.4, random(1, 4), 0],
+        mixInks(INK.lavender, INK.blue, 0.4),
+      ),
     ),
     drawBand(234, 290, [
       [0, INK.indigo],
@@ -125,6 +142,7 @@ function drawStag(random: Random): Layer {
         0.9,
       ),
     ),
+    drawShape("M256 122C246 114 240 104 240 94C252 98 262 108 264 120Z", INK.brown, 0.9),
     drawAntler({ x: 263, y: 119, scale: 0.92, rotationDeg: 14 }),
     drawShape(
       BODY,
@@ -137,15 +155,28 @@ function drawStag(random: Random): Layer {
     ),
     drawClipped(
       BODY,
-      drawRepeated(420, (index) =>
-        drawLine(`M${random(340, 500)} ${random(166, 266)}q4 1 6 5`, 0.5, index % 2 ? INK.bark : INK.sand),
+      drawRepeated(700, (index) =>
+        drawLine(
+          `M${random(340, 500)} ${random(166, 266)}q4 1 8 4`,
+          0.4,
+          index % 3 ? INK.brown : mixInks(COAT, INK.sand, 0.5),
+        ),
       ),
-      drawShape("M484 180C470 200 476 230 492 250H510V180Z", INK.white, 1.6, INK.bark),
+      drawShape(
+        "M484 180C470 200 476 230 492 250H510V180Z",
+        createGradient(
+          [
+            [0, INK.sand],
+            [0.4, INK.white],
+          ],
+          0,
+        ),
+      ),
       drawShape("M206 158Q232 154 262 168H206Z", INK.sand),
       drawShape(createRectanglePath(330, 345, 180, 12), INK.black),
     ),
     drawLine(BODY, 1),
-    drawStroke("M486 184Q502 190 504 210", [6, 9, 0], INK.white, 0.8),
+    drawStroke("M488 187Q500 194 500 212", [3, 8, 0], INK.white, 0.8),
     ["M366 190Q382 224 372 257", "M452 196Q436 220 447 248", "M250 158Q268 158 272 144"].map((muscle) =>
       drawStroke(muscle, [0, 1.6, 0.8], INK.bark),
     ),
@@ -173,7 +204,9 @@ function drawStag(random: Random): Layer {
     drawShape("M276 128C280 112 296 104 312 104C308 120 296 132 280 134Z", COAT, 0.9),
     drawShape("M283 127C288 116 296 112 305 109C300 120 294 126 283 127Z", INK.sand),
     drawShape(createEllipsePath(254, 119, 4.6, 2.8), INK.peach, 0.8),
-    drawShape("M243 136Q248 129 256 133Q252 140 243 136Z", INK.black, 0.7, INK.sand),
+    drawShape("M243 136Q248 129 256 133Q252 140 243 136Z", INK.black),
+    drawStroke("M244 136l-6 5", [1.8, 0]),
+    drawCircle(249, 133, 0.7, INK.white),
     drawShape("M209 150L217 145Q221 152 213 157Z", INK.black),
     drawStroke("M213 159Q224 160 234 156", [1, 0]),
   );
@@ -185,5 +218,8 @@ export const picture: Picture = {
     drawSnowfield(random),
     drawStag(random),
     drawAntler({ x: 108, y: 354, rotationDeg: 54, scale: 1.25 }),
+    drawRepeated(8, (index) =>
+      drawShape(createEllipsePath(520 + index * 11, 350 - index * 6 + (index % 2) * 7, 4, 1.5), INK.lavender),
+    ),
   ],
 };
