@@ -19,6 +19,7 @@ import {
   type Random,
 } from "../toolkit";
 import {
+  createBokashi,
   createContour,
   createCurve,
   createScallopedPath,
@@ -155,14 +156,7 @@ function drawHeadland(random: Random): Layer {
   );
   return [
     drawRock(random, CLIFF, mixInks(INK.rust, INK.slate, 0.35), mixInks(INK.bark, INK.night, 0.6)),
-    drawShape(
-      createScallopedPath(random, turf, 70),
-      createGradient([
-        [0, INK.green],
-        [1, INK.pine],
-      ]),
-      0.8,
-    ),
+    drawShape(createScallopedPath(random, turf, 70), createBokashi(INK.green, INK.pine), 0.8),
     drawClipped(
       turf,
       drawRepeated(130, () =>

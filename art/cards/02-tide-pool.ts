@@ -9,6 +9,7 @@ import {
   drawGroup,
   drawLine,
   drawRepeated,
+  drawRipples,
   drawShape,
   drawSpecks,
   drawStroke,
@@ -20,11 +21,23 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import { createContour, drawCells, drawRock, drawSmallFish, offsetPoint } from "./motifs";
+import {
+  createBokashi,
+  createContour,
+  createCurve,
+  drawCells,
+  drawFoam,
+  drawRock,
+  drawSmallFish,
+  drawSwell,
+  offsetPoint,
+  parsePoints,
+} from "./motifs";
 
 const POOL = createContour(
-  "170 62, 250 44, 330 80, 352 160, 384 240, 368 340, 378 430, 320 510, 230 556, 130 540, 50 490, 24 400, 46 310, 40 230, 92 170, 116 100",
+  "90 200, 200 176, 320 150, 440 170, 450 400, 430 620, 250 630, 130 570, 50 490, 24 400, 40 290",
 );
+const BARNACLE_COLONIES = parsePoints("70 200, 46 540, 110 574");
 const CANVAS = { left: -20, right: 420, top: -20, bottom: 620 };
 
 function drawBarnacle(x: number, y: number, radius: number): Layer {
@@ -32,13 +45,7 @@ function drawBarnacle(x: number, y: number, radius: number): Layer {
     { x, y, scale: radius / 10 },
     drawShape(
       createContour("-10 2; -7 -7; 1 -10; 9 -6; 10 3; 4 9; -5 9"),
-      createGradient(
-        [
-          [0, INK.mist],
-          [1, INK.gray],
-        ],
-        50,
-      ),
+      createBokashi(INK.mist, INK.gray, 50),
       1,
     ),
     drawRepeated(8, (index) =>
@@ -51,7 +58,7 @@ function drawBarnacle(x: number, y: number, radius: number): Layer {
 function drawPool(random: Random): Layer {
   const pebbles = drawRepeated(90, () =>
     drawGroup(
-      { x: random(30, 380), y: random(60, 550), rotationDeg: random(0, 180), scale: random(0.3, 1.1) },
+      { x: random(30, 400), y: random(190, 600), rotationDeg: random(0, 180), scale: random(0.3, 1.1) },
       drawShape(
         createContour("-11 0, -5 -7, 8 -6, 11 3, 0 7"),
         mixInks(INK.teal, random() < 0.5 ? INK.sand : INK.indigo, random(0.2, 0.6)),
@@ -82,31 +89,48 @@ function drawPool(random: Random): Layer {
   ];
 }
 
+function drawOpenSea(random: Random): Layer {
+  return [
+    drawBand(0, 50, [
+      [0, INK.paleBlue],
+      [1, INK.moon],
+    ]),
+    drawBand(44, 600, [
+      [0, INK.indigo],
+      [0.12, INK.blue],
+      [0.3, INK.indigo],
+    ]),
+    drawRipples(random, { top: 47, bottom: 70, right: 400 }, 14, INK.paleBlue),
+    drawSwell(
+      createCurve("-20 76, 80 66, 170 78, 260 64, 340 74, 420 62"),
+      34,
+      INK.blue,
+      INK.indigo,
+      INK.paleBlue,
+    ),
+    drawFoam(random, createCurve("120 116, 200 102, 280 112, 350 92, 430 98"), 24),
+  ];
+}
+
 function drawRimRocks(random: Random): Layer {
   const outlines = [
-    "-20 -20; 250 -20; 236 46; 176 76; 128 108; 104 172; 50 226; -20 240",
-    "220 -20; 420 -20; 420 230; 376 220; 342 160; 320 92; 244 56",
-    "-20 210; 48 220; 58 300; 34 390; -20 420",
-    "420 200; 378 236; 360 340; 368 430; 420 460",
-    "420 400; 366 424; 312 500; 226 546; 210 620; 420 620",
-    "-20 380; 36 392; 62 478; 134 526; 240 552; 250 620; -20 620",
+    "280 128; 330 104, 420 110; 420 186; 350 170, 290 182",
+    "140 122; 210 112, 290 126; 312 180; 240 190, 170 214; 130 190",
+    "-20 70; 40 52, 96 72; 150 120; 160 190; 104 226, 60 280; -20 290",
+    "-20 270; 52 276, 58 330; 38 400; -20 420",
+    "-20 390; 40 400, 70 478; 140 540, 230 574; 250 620; -20 620",
   ];
   return [
     outlines.map((outline) =>
       drawRock(
         random,
         createContour(outline),
-        mixInks(INK.gray, INK.rust, 0.35),
-        mixInks(INK.slate, INK.bark, 0.55),
+        mixInks(INK.sand, INK.rust, 0.35),
+        mixInks(INK.indigo, INK.bark, 0.45),
       ),
     ),
-    [
-      [60, 96],
-      [350, 540],
-      [50, 550],
-      [366, 60],
-    ].map(([x, y]) =>
-      drawRepeated(13, () => drawBarnacle(x + random(-36, 36), y + random(-34, 34), random(4, 10))),
+    BARNACLE_COLONIES.map(([x, y]) =>
+      drawRepeated(12, () => drawBarnacle(x + random(-30, 30), y + random(-22, 22), random(3, 5 + y / 90))),
     ),
   ];
 }
@@ -222,28 +246,22 @@ function drawUrchin(random: Random, x: number, y: number): Layer {
 }
 
 export const picture: Picture = {
-  description: "岩に囲まれた潮だまりを上からのぞくと、赤いヒトデやイソギンチャク、ウニ、小魚が見えます。",
+  description: "波の寄せる磯で潮だまりをのぞくと、赤いヒトデやイソギンチャク、ウニ、小魚が見えます。",
   draw: (random) => [
-    drawBand(0, 600, [
-      [0, INK.bark],
-      [1, INK.bark],
-    ]),
+    drawOpenSea(random),
     drawPool(random),
-    drawSeaweed(random, { x: 106, y: 130, rotationDeg: 0 }, INK.green),
-    drawSeaweed(random, { x: 190, y: 552, rotationDeg: -100 }, INK.crimson),
-    drawSeaweed(random, { x: 372, y: 330, rotationDeg: 170 }, INK.green),
+    drawSeaweed(random, { x: 136, y: 190, rotationDeg: 60 }, INK.green),
+    drawSeaweed(random, { x: 200, y: 574, rotationDeg: -60 }, INK.crimson),
+    drawSeaweed(random, { x: 404, y: 600, rotationDeg: -130, scale: 1.4 }, INK.green),
     drawSeaweed(random, { x: 34, y: 350 }, INK.leaf),
     drawRimRocks(random),
-    drawUrchin(random, 112, 268),
-    drawAnemone(random, { x: 282, y: 150, scale: 1.15 }),
-    drawAnemone(random, { x: 322, y: 250, scale: 0.72 }),
-    drawAnemone(random, { x: 92, y: 440, scale: 0.7 }),
-    drawStarfish(random, { x: 226, y: 396, scale: 1.22, rotationDeg: -28 }, INK.vermilion),
-    [
-      [190, 178],
-      [172, 222],
-      [218, 222],
-      [236, 262],
-    ].map(([x, y], index) => drawSmallFish({ x, y, scale: 1.3, rotationDeg: -70 - index * 14 }, INK.indigo)),
+    drawUrchin(random, 116, 300),
+    drawAnemone(random, { x: 352, y: 248, scale: 1.15, scaleY: 0.82 }),
+    drawAnemone(random, { x: 386, y: 336, scale: 0.66, scaleY: 0.85 }),
+    drawAnemone(random, { x: 96, y: 446, scale: 0.7, scaleY: 0.85 }),
+    drawStarfish(random, { x: 256, y: 426, scale: 1.22, rotationDeg: -28 }, INK.vermilion),
+    parsePoints("236 222, 204 252, 252 256, 212 288").map(([x, y], index) =>
+      drawSmallFish({ x, y, scale: 1.3, rotationDeg: -8 - index * 7 }, INK.indigo),
+    ),
   ],
 };

@@ -32,6 +32,7 @@ import {
   drawStreaks,
   drawSwell,
   offsetPoint,
+  parsePoints,
 } from "./motifs";
 
 interface Limb {
@@ -214,11 +215,7 @@ function drawPlover(transform: Transform): Layer {
 function drawMorningGlory(transform: Transform): Layer {
   return drawGroup(
     transform,
-    [
-      [-24, 10],
-      [22, 14],
-      [-2, 24],
-    ].map(([x, y]) =>
+    parsePoints("-24 10, 22 14, -2 24").map(([x, y]) =>
       drawGroup(
         { x, y, rotationDeg: x * 3 },
         drawShape("M0 -6C-18 -18 -20 10 0 11C20 10 18 -18 0 -6Z", INK.green, 0.8),

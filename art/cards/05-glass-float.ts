@@ -21,7 +21,14 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import { createContour, createCurve, createScallopedPath, drawCloud, drawHatching } from "./motifs";
+import {
+  createBokashi,
+  createContour,
+  createCurve,
+  createScallopedPath,
+  drawCloud,
+  drawHatching,
+} from "./motifs";
 
 const RADIUS = 100;
 
@@ -147,10 +154,7 @@ function drawHarbor(random: Random): Layer {
     drawShape(createContour("200 498; 270 474, 320 480, 370 464, 410 470; 410 498"), INK.paleBlue),
     drawShape(
       createScallopedPath(random, createCurve("-10 498; -10 410; 50 416, 120 450, 190 466, 250 498"), 60),
-      createGradient([
-        [0, INK.green],
-        [1, INK.aqua],
-      ]),
+      createBokashi(INK.green, INK.aqua),
     ),
     drawBand(496, 600, [
       [0, INK.paleBlue],

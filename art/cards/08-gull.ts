@@ -15,6 +15,7 @@ import {
   type Transform,
 } from "../toolkit";
 import {
+  createBokashi,
   createContour,
   createCurve,
   createScallopedPath,
@@ -189,10 +190,7 @@ function drawSummerSea(random: Random): Layer {
     drawCloud(random, createCurve("220 520, 280 480, 350 466, 390 420, 450 520"), INK.white, INK.mist),
     drawShape(
       createScallopedPath(random, createCurve("250 520; 280 504, 330 498, 370 486, 410 490; 410 520"), 50),
-      createGradient([
-        [0, INK.green],
-        [1, INK.teal],
-      ]),
+      createBokashi(INK.green, INK.teal),
     ),
     drawBand(518, 600, [
       [0, INK.indigo],

@@ -16,17 +16,21 @@ import {
   type Random,
 } from "../toolkit";
 import {
+  createBokashi,
   createContour,
   createCurve,
   drawDistantBird,
   drawHatching,
   drawStreaks,
   interpolatePaths,
+  parsePoints,
 } from "./motifs";
 
 const SAIL_LEFT = createCurve("-84 -330, -116 -250, -122 -160, -92 -72");
 const SAIL_RIGHT = createCurve("96 -346, 72 -260, 68 -170, 92 -82");
-const SAIL = `${SAIL_LEFT}Q0 -112 92 -82${createCurve("92 -82, 68 -170, 72 -260, 96 -346").replace("M", "L")}Z`;
+const SAIL = createContour(
+  "-84 -330, -116 -250, -122 -160, -92 -72; 0 -94, 92 -82; 68 -170, 72 -260, 96 -346",
+);
 const HULL = createContour(
   "-170 -74; -140 -46, -90 -30, 0 -26, 80 -34, 146 -62; 138 -26; 116 0; 0 6, -104 0; -140 -30, -170 -74",
 );
@@ -73,14 +77,7 @@ function drawHull(): Layer {
     drawCircle(102, -71, 4.5, INK.peach, 0.6),
     drawShape("M87 -73Q100 -88 114 -75Z", INK.sand, 0.8),
     drawStroke("M118 -66L170 6", [3, 4, 9], INK.bark),
-    drawShape(
-      HULL,
-      createGradient([
-        [0, INK.rust],
-        [1, INK.bark],
-      ]),
-      1.4,
-    ),
+    drawShape(HULL, createBokashi(INK.rust, INK.bark), 1.4),
     drawClipped(
       HULL,
       drawHatching(
@@ -107,23 +104,12 @@ function drawSunset(random: Random): Layer {
       [0.62, mixInks(INK.orange, INK.peach, 0.3)],
       [1, mixInks(INK.yellow, INK.moon, 0.4)],
     ]),
-    drawCircle(
-      44,
-      356,
-      29,
-      createGradient([
-        [0, INK.vermilion],
-        [1, INK.orange],
-      ]),
-    ),
+    drawCircle(44, 356, 29, createBokashi(INK.vermilion, INK.orange)),
     drawStreaks(random, { top: 40, bottom: 250 }, 13, 200, mixInks(INK.orange, INK.peach, 0.5)),
     drawStreaks(random, { top: 330, bottom: 385, right: 130 }, 4, 110, INK.moon),
     drawShape(
       createContour("170 410; 250 376, 300 380, 360 346, 410 352; 410 410"),
-      createGradient([
-        [0, mixInks(INK.slate, INK.violet, 0.3)],
-        [1, INK.peach],
-      ]),
+      createBokashi(mixInks(INK.slate, INK.violet, 0.3), INK.peach),
     ),
     drawShape(
       createContour("-10 410; -10 396; 20 392, 60 404, 110 410"),
@@ -158,10 +144,6 @@ export const picture: Picture = {
       [0, 4, 1.5, 3, 1, 3, 0],
       INK.moon,
     ),
-    [
-      [50, 130],
-      [80, 152],
-      [38, 172],
-    ].map(([x, y]) => drawDistantBird({ x, y, scale: 0.6 }, INK.bark)),
+    parsePoints("50 130, 80 152, 38 172").map(([x, y]) => drawDistantBird({ x, y, scale: 0.6 }, INK.bark)),
   ],
 };

@@ -13,7 +13,7 @@ import {
   type Picture,
   type Random,
 } from "../toolkit";
-import { createCurve, createScallopedPath, drawStreaks } from "./motifs";
+import { createBokashi, createCurve, createScallopedPath, drawStreaks } from "./motifs";
 
 const WATERLINE = 470;
 const SHADE_COLOR = mixInks(INK.vermilion, INK.crimson, 0.6);
@@ -57,14 +57,7 @@ function drawLeg(x: number, lean: number): Layer {
 /** Draws a four-legged gate whose pillars meet the water at y = 0. */
 function drawTorii(): Layer {
   return [
-    drawShape(
-      "M-150 -222H150V-200H-150Z",
-      createGradient([
-        [0, INK.vermilion],
-        [1, SHADE_COLOR],
-      ]),
-      1.2,
-    ),
+    drawShape("M-150 -222H150V-200H-150Z", createBokashi(INK.vermilion, SHADE_COLOR), 1.2),
     drawLeg(-92, 12),
     drawLeg(92, -12),
     drawShape("M-166 -292Q0 -266 166 -292L158 -270Q0 -252 -158 -270Z", SHADE_COLOR, 1.2),

@@ -1,5 +1,4 @@
 import {
-  createGradient,
   drawBand,
   drawCircle,
   drawClipped,
@@ -16,6 +15,7 @@ import {
   type Random,
 } from "../toolkit";
 import {
+  createBokashi,
   createContour,
   createCurve,
   createScallopedPath,
@@ -23,6 +23,7 @@ import {
   drawHatching,
   drawStreaks,
   drawSwell,
+  parsePoints,
 } from "./motifs";
 
 const WAVE = createContour(
@@ -56,15 +57,7 @@ function drawClaws(random: Random, path: string, count: number, scale: number, t
 
 function drawBreaker(random: Random): Layer {
   return [
-    drawShape(
-      WAVE,
-      createGradient([
-        [0, INK.indigo],
-        [1, INK.night],
-      ]),
-      1.4,
-      INK.night,
-    ),
+    drawShape(WAVE, createBokashi(INK.indigo, INK.night), 1.4, INK.night),
     drawClipped(
       WAVE,
       drawHatching(WAVE_FACE, WAVE_BACK, 8, [2, 11, 15, 9, 0], INK.blue),
@@ -133,10 +126,8 @@ export const picture: Picture = {
     ),
     drawBreaker(random),
     drawForegroundWave(random),
-    [
-      [340, 70],
-      [366, 104],
-      [310, 48],
-    ].map(([x, y]) => drawDistantBird({ x, y, scale: 0.7, rotationDeg: -15 }, INK.indigo)),
+    parsePoints("340 70, 366 104, 310 48").map(([x, y]) =>
+      drawDistantBird({ x, y, scale: 0.7, rotationDeg: -15 }, INK.indigo),
+    ),
   ],
 };

@@ -20,7 +20,15 @@ import {
   type Point,
   type Random,
 } from "../toolkit";
-import { createContour, createCurve, drawHatching, drawRock, drawSmallFish, offsetPoint } from "./motifs";
+import {
+  createBokashi,
+  createContour,
+  createCurve,
+  drawHatching,
+  drawRock,
+  drawSmallFish,
+  offsetPoint,
+} from "./motifs";
 
 interface Arm {
   spine: string;
@@ -129,15 +137,7 @@ function drawMantle(random: Random): Layer {
     ].map((transform) =>
       drawGroup(
         transform,
-        drawCircle(
-          0,
-          -1,
-          15,
-          createGradient([
-            [0, mixInks(SKIN_COLOR, INK.peach, 0.3)],
-            [1, SKIN_COLOR],
-          ]),
-        ),
+        drawCircle(0, -1, 15, createBokashi(mixInks(SKIN_COLOR, INK.peach, 0.3), SKIN_COLOR)),
         drawStroke("M-15 0C-14 -20 12 -22 15 -2", [0, 2, 1.4, 0], INK.bark),
         drawStroke("M-10 10Q2 17 13 7", [0, 1.2, 0], SPOT_COLOR),
         drawShape(createEllipsePath(0, 0, 7, 5.5), mixInks(INK.ochre, INK.brown, 0.3), 1.2),
@@ -170,10 +170,7 @@ function drawPot(random: Random): Layer {
         createContour(
           "-120 -10; 120 -10; 120 80; 86 84, 76 116, 64 90, 40 96, 30 130, 18 98, -30 96, -44 120, -56 92, -120 70",
         ),
-        createGradient([
-          [0, INK.night],
-          [1, INK.slate],
-        ]),
+        createBokashi(INK.night, INK.slate),
       ),
       drawSpecks(random, { left: -110, right: 110, top: 120, bottom: 244 }, 220, 1.6, INK.brown),
     ),
@@ -212,10 +209,7 @@ function drawSeabed(random: Random): Layer {
     ),
     drawShape(
       createContour("-10 530; 100 516, 260 530, 410 510; 410 610; -10 610"),
-      createGradient([
-        [0, mixInks(INK.teal, INK.night, 0.4)],
-        [1, mixInks(INK.teal, INK.sand, 0.5)],
-      ]),
+      createBokashi(mixInks(INK.teal, INK.night, 0.4), mixInks(INK.teal, INK.sand, 0.5)),
     ),
     drawSpecks(random, { top: 534, bottom: 600, right: 400 }, 200, 1.6, INK.pine),
     drawShape(createEllipsePath(270, 578, 112, 18), INK.pine),

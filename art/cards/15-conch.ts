@@ -17,6 +17,7 @@ import {
   type Transform,
 } from "../toolkit";
 import {
+  createBokashi,
   createContour,
   createCurve,
   drawCells,
@@ -175,15 +176,7 @@ function drawSwash(random: Random): Layer {
 function drawSmallShell(transform: Transform, color: string): Layer {
   return drawGroup(
     transform,
-    drawShape(
-      "M0 -14L-20 2C-22 22 22 22 20 2Z",
-      createGradient([
-        [0, INK.white],
-        [1, color],
-      ]),
-      0.8,
-      INK.brown,
-    ),
+    drawShape("M0 -14L-20 2C-22 22 22 22 20 2Z", createBokashi(INK.white, color), 0.8, INK.brown),
     drawRepeated(7, (index) =>
       drawStroke(`M0 -13L${offsetPoint({ x: 0, y: -10 }, 51 + index * 13, 26).join(" ")}`, [0, 1], INK.rust),
     ),

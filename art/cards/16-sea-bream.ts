@@ -16,7 +16,15 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import { createContour, createCurve, drawEye, drawHatching, interpolatePaths } from "./motifs";
+import {
+  createBokashi,
+  createContour,
+  createCurve,
+  drawEye,
+  drawHatching,
+  drawRock,
+  interpolatePaths,
+} from "./motifs";
 
 /** A red sea bream in side view, facing left. */
 const BODY = createContour(
@@ -33,7 +41,7 @@ function drawSpinyFin(basePath: string, tipPath: string, spineCount: number): La
   return bases.map((base, index) => {
     const nextIndex = Math.min(index + 1, spineCount - 1);
     const [tip, nextBase, nextTip] = [tips[index], bases[nextIndex], tips[nextIndex]];
-    const notch = `${nextTip.x * 0.72 + nextBase.x * 0.28} ${nextTip.y * 0.72 + nextBase.y * 0.28}`;
+    const notch = `${nextTip.x * 0.62 + nextBase.x * 0.38} ${nextTip.y * 0.62 + nextBase.y * 0.38}`;
     return [
       drawShape(
         `M${base.x} ${base.y}L${tip.x} ${tip.y}L${notch}L${nextBase.x} ${nextBase.y}Z`,
@@ -75,23 +83,12 @@ function drawSeaBream(random: Random, transform: Transform): Layer {
     transform,
     drawSpinyFin(
       createCurve("-76 -82, -30 -88, 36 -72, 112 -26"),
-      createCurve("-68 -112, -26 -134, 30 -116, 90 -80, 136 -44"),
+      createCurve("-62 -108, -14 -132, 44 -110, 100 -74, 142 -38"),
       18,
     ),
-    drawSpinyFin(createCurve("40 60, 112 22"), createCurve("58 94, 100 68, 132 38"), 9),
+    drawSpinyFin(createCurve("40 60, 112 22"), createCurve("70 90, 108 64, 138 34"), 9),
     drawSpinyFin("M-62 72L-38 74", createCurve("-18 122, -12 104, -14 86"), 5),
-    drawShape(
-      TAIL,
-      createGradient(
-        [
-          [0, FIN_COLOR],
-          [1, INK.vermilion],
-        ],
-        0,
-      ),
-      1,
-      KEY_COLOR,
-    ),
+    drawShape(TAIL, createBokashi(FIN_COLOR, INK.vermilion, 0), 1, KEY_COLOR),
     drawClipped(
       TAIL,
       drawHatching("M146 -14L228 -70", "M146 14L226 68", 18, [0.5, 1.2], KEY_COLOR),
@@ -124,67 +121,97 @@ function drawSeaBream(random: Random, transform: Transform): Layer {
 }
 
 function drawSpringWater(random: Random): Layer {
-  const petal = "M0 9C-9 2 -7 -7 -2.5 -9L0 -6L2.5 -9C7 -7 9 2 0 9Z";
+  const surface = createCurve("-20 128, 60 112, 150 130, 250 116, 340 134, 420 120");
   return [
-    drawBand(0, 600, [
-      [0, INK.paleBlue],
-      [0.3, INK.blue],
-      [0.8, INK.indigo],
-      [1, INK.night],
+    drawBand(0, 140, [
+      [0, INK.pink],
+      [0.7, INK.paper],
     ]),
-    drawGroup(
-      { opacity: 0.45 },
-      drawHatching(
-        createCurve("-10 20, 90 50, 220 10, 320 24, 410 60"),
-        createCurve("-10 150, 100 130, 200 70, 310 70, 410 110"),
-        9,
-        [0, 2, 0.3, 2.4, 0],
-        INK.white,
-      ),
-      drawHatching(
-        createCurve("-10 440, 100 470, 220 450, 410 330"),
-        createCurve("-10 520, 120 530, 260 480, 410 440"),
-        8,
-        [0, 1.6, 0.2, 1.6, 0],
-        INK.blue,
-      ),
+    drawShape(
+      createContour("-10 136; -10 84; 40 72, 100 96, 150 102, 210 136"),
+      createBokashi(INK.aqua, INK.paper),
     ),
-    drawRepeated(9, (index) => {
+    drawShape(
+      `${surface}V610H-20Z`,
+      createGradient([
+        [0, INK.paleBlue],
+        [0.25, INK.blue],
+        [0.75, INK.indigo],
+        [1, INK.night],
+      ]),
+    ),
+    drawHatching(
+      surface,
+      createCurve("-20 176, 80 184, 170 168, 270 190, 420 176"),
+      7,
+      [0, 2, 0.3, 1.6, 0],
+      INK.white,
+    ),
+    drawHatching(
+      createCurve("-10 410, 100 450, 220 440, 410 300"),
+      createCurve("-10 500, 120 520, 260 480, 410 420"),
+      9,
+      [0, 1.6, 0.2, 1.6, 0],
+      INK.blue,
+    ),
+    drawRepeated(7, (index) => {
       const blade = createCurve(
-        `${index * 16} 610, ${index * 20 + random(-8, 8)} 560, ${index * 24 + 26} ${random(505, 525)}, ${index * 26 + 50} ${random(450, 500)}`,
+        `${index * 18} 590, ${index * 20 + random(-14, 14)} 540, ${index * 22 + random(10, 36)} 505, ${index * 25 + 30} ${random(430, 490)}`,
       );
       return [
         drawStroke(blade, [3, 14, 9, 15, 8, 0], mixInks(INK.pine, INK.teal, random()), 0.6),
         drawStroke(blade, [1.2, 0], INK.aqua),
       ];
     }),
-    drawRepeated(26, () =>
-      drawGroup(
-        {
-          x: random(0, 400),
-          y: 10 + random() ** 1.5 * 115,
-          rotationDeg: random(0, 360),
-          scale: random(0.6, 1.1),
-        },
-        drawShape(
-          petal,
-          createGradient([
-            [0, INK.white],
-            [1, INK.pink],
-          ]),
-          0.5,
-          INK.rose,
+    drawRock(
+      random,
+      createContour("-20 540; 40 548, 110 562; 170 584, 210 620; -20 620"),
+      INK.slate,
+      INK.night,
+    ),
+  ];
+}
+
+function drawCherryBough(random: Random): Layer {
+  const petal = drawShape(
+    "M0 0C-9 -7 -7 -16 -2.5 -18L0 -15L2.5 -18C7 -16 9 -7 0 0Z",
+    createGradient([
+      [0.2, INK.white],
+      [1, INK.rose],
+    ]),
+    0.6,
+    INK.rose,
+  );
+  const blossom = [
+    drawRepeated(5, (index) => drawGroup({ rotationDeg: index * 72 }, petal)),
+    drawCircle(0, 0, 2.4, INK.crimson),
+  ];
+  const twigs = ["420 10, 350 30, 290 26, 230 52, 170 50", "370 26, 340 70, 296 92"].map(createCurve);
+  return [
+    twigs.map((twig) => drawStroke(twig, [10, 5, 2], INK.bark)),
+    twigs.map((twig) =>
+      samplePath(twig, 11).map(({ x, y, index }) =>
+        drawGroup(
+          { x, y: y + (index % 2 ? 9 : -8), rotationDeg: random(0, 72), scale: random(0.6, 0.9) },
+          blossom,
         ),
+      ),
+    ),
+    drawRepeated(16, () =>
+      drawGroup(
+        { x: random(10, 400), y: random(110, 160), rotationDeg: random(0, 360), scale: random(0.5, 0.8) },
+        petal,
       ),
     ),
   ];
 }
 
 export const picture: Picture = {
-  description: "桜の花びらが流れる春の海を、青い斑点のある桜色の真鯛が泳いでいます。",
+  description: "桜の枝から花びらが散る春の海を、青い斑点のある桜色の真鯛が泳いでいます。",
   draw: (random) => [
     drawSpringWater(random),
-    drawSeaBream(random, { x: 336, y: 540, scale: 0.34, rotationDeg: 20, opacity: 0.5 }),
-    drawSeaBream(random, { x: 184, y: 286, scale: 1.04, rotationDeg: 32 }),
+    drawCherryBough(random),
+    drawSeaBream(random, { x: 290, y: 546, scale: 0.3, rotationDeg: 20, opacity: 0.5 }),
+    drawSeaBream(random, { x: 184, y: 330, scale: 1.02, rotationDeg: 24 }),
   ],
 };

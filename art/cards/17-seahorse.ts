@@ -20,7 +20,7 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import { createContour, createCurve, drawEye, drawHatching, offsetPoint } from "./motifs";
+import { createBokashi, createContour, createCurve, drawEye, drawHatching, offsetPoint } from "./motifs";
 
 const BODY_RINGS = createCurve(
   "220 142, 248 172, 240 220, 214 272, 210 322, 218 372, 214 422, 222 470, 214 510, 188 530, 160 520, 154 496, 168 482, 183 490, 178 502",
@@ -151,10 +151,7 @@ function drawEelgrass(random: Random, count: number, color: string, left: number
       drawStroke(
         blade,
         [8, 12, 11, 9, 1],
-        createGradient([
-          [0, mixInks(color, INK.paleGreen, 0.35)],
-          [1, mixInks(color, INK.night, 0.4)],
-        ]),
+        createBokashi(mixInks(color, INK.paleGreen, 0.35), mixInks(color, INK.night, 0.4)),
       ),
       drawStroke(blade, [0, 0.8, 0], mixInks(color, INK.moon, 0.3)),
     ];

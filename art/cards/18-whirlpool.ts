@@ -1,6 +1,5 @@
 import {
   createEllipsePath,
-  createGradient,
   createRadialGradient,
   createSplinePath,
   drawBand,
@@ -20,6 +19,7 @@ import {
   type Transform,
 } from "../toolkit";
 import {
+  createBokashi,
   createContour,
   createCurve,
   drawFoam,
@@ -27,6 +27,7 @@ import {
   drawPinePad,
   drawRock,
   offsetPoint,
+  parsePoints,
 } from "./motifs";
 
 const ORIGIN = { x: 0, y: 0 };
@@ -95,10 +96,7 @@ function drawStrait(random: Random): Layer {
     ]),
     drawShape(
       createContour("90 106; 160 74, 220 80, 290 48, 350 62, 410 56; 410 106"),
-      createGradient([
-        [0, mixInks(INK.blue, INK.lavender, 0.5)],
-        [1, INK.mist],
-      ]),
+      createBokashi(mixInks(INK.blue, INK.lavender, 0.5), INK.mist),
     ),
     drawBand(104, 600, [
       [0, INK.paleBlue],
@@ -108,10 +106,7 @@ function drawStrait(random: Random): Layer {
     ]),
     drawRipples(random, { top: 110, bottom: 190, right: 400 }, 40, INK.white),
     drawHatching("M-20 430Q20 600 260 610", "M-60 560Q-20 620 60 640", 8, [0, 1.6, 0], INK.paleBlue),
-    [
-      [250, 116],
-      [300, 111],
-    ].map(([x, y]) =>
+    parsePoints("250 116, 300 111").map(([x, y]) =>
       drawGroup(
         { x, y },
         drawShape("M-5 -3l1 -13h9l-1 13Z", INK.white, 0.4),
@@ -132,12 +127,9 @@ function drawIslet(random: Random): Layer {
     ["20 82, 26 62, 18 42", "50 92, 66 70, 88 62"].map((trunk) =>
       drawStroke(createCurve(trunk), [6, 2], INK.bark),
     ),
-    [
-      [18, 42],
-      [40, 62],
-      [88, 62],
-      [-2, 64],
-    ].map(([x, y]) => drawPinePad(random, [x, y], 38, INK.pine, INK.leaf)),
+    parsePoints("18 42, 40 62, 88 62, -2 64").map(([x, y]) =>
+      drawPinePad(random, [x, y], 38, INK.pine, INK.leaf),
+    ),
     drawFoam(random, createCurve("-20 190, 40 184, 100 176, 150 168"), 13),
   ];
 }

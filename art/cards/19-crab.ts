@@ -16,41 +16,17 @@ import {
   type Point,
   type Random,
 } from "../toolkit";
-import { createContour, createCurve, drawFoam, drawHatching } from "./motifs";
+import { createBokashi, createContour, createCurve, drawFoam, drawHatching, parsePoints } from "./motifs";
 
 /** A shore crab seen from above with its eyes up. Paired parts describe the right side. */
 const CARAPACE = createContour(
   "-30 -54; 0 -57, 30 -54; 38 -47, 54 -48; 68 -52; 70 -38; 77 -34; 74 -20; 76 4, 62 36, 38 56; 0 60, -38 56; -62 36, -76 4, -74 -20; -77 -34; -70 -38; -68 -52; -54 -48, -38 -47, -30 -54",
 );
 const LEG_JOINTS: Point[][] = [
-  [
-    [36, 46],
-    [84, 84],
-    [96, 110],
-    [88, 140],
-    [68, 166],
-  ],
-  [
-    [52, 30],
-    [122, 50],
-    [144, 74],
-    [146, 114],
-    [132, 150],
-  ],
-  [
-    [62, 10],
-    [138, 4],
-    [166, 22],
-    [182, 62],
-    [180, 100],
-  ],
-  [
-    [64, -10],
-    [128, -40],
-    [156, -34],
-    [184, -8],
-    [196, 24],
-  ],
+  parsePoints("36 46, 84 84, 96 110, 88 140, 68 166"),
+  parsePoints("52 30, 122 50, 144 74, 146 114, 132 150"),
+  parsePoints("62 10, 138 4, 166 22, 182 62, 180 100"),
+  parsePoints("64 -10, 128 -40, 156 -34, 184 -8, 196 24"),
 ];
 const LEG_WIDTHS = [
   [14, 23, 24, 15],
@@ -134,10 +110,7 @@ function drawClaw(random: Random, rotationDeg: number, scale: number): Layer {
     ),
     drawShape(
       createContour("84 -80; 94 -94, 112 -94, 120 -78, 108 -62, 92 -66; 78 -70"),
-      createGradient([
-        [0, INK.vermilion],
-        [1, INK.crimson],
-      ]),
+      createBokashi(INK.vermilion, INK.crimson),
       1.2,
       KEY_COLOR,
     ),
@@ -193,29 +166,24 @@ function drawSandyShore(random: Random): Layer {
       drawStroke(`M${x + offset * 0.6 + random(-2, 2)} ${y + offset}l-6 3`, [0, 2, 0], INK.slate),
     ),
   );
-  const pebbles = [
-    [380, 560, 1.9],
-    [316, 590, 1.4],
-    [392, 500, 1],
-    [322, 540, 0.7],
-    [268, 574, 0.6],
-    [372, 130, 0.8],
-    [344, 146, 0.45],
-  ].map(([x, y, scale]) => {
-    const outline = createContour("-26 2, -16 -16, 10 -19, 27 -4, 18 15, -8 18");
-    return drawGroup(
-      { x, y, scale, rotationDeg: random(-50, 50) },
-      drawShape(
-        outline,
-        createGradient([
-          [0, mixInks(INK.slate, INK.gray, random())],
-          [1, INK.indigo],
-        ]),
-        1 / scale,
-      ),
-      drawClipped(outline, drawStroke("M-10 -22Q4 -4 0 20", [0.5, 2, 0.5], INK.mist)),
-    );
-  });
+  const pebbles = parsePoints("380 560, 316 590, 392 500, 372 130, 322 540, 268 574, 344 146").map(
+    ([x, y], index) => {
+      const scale = 1.9 / (1 + index * 0.45);
+      const outline = createContour("-26 2, -16 -16, 10 -19, 27 -4, 18 15, -8 18");
+      return drawGroup(
+        { x, y, scale, rotationDeg: random(-50, 50) },
+        drawShape(
+          outline,
+          createGradient([
+            [0, mixInks(INK.slate, INK.gray, random())],
+            [1, INK.indigo],
+          ]),
+          1 / scale,
+        ),
+        drawClipped(outline, drawStroke("M-10 -22Q4 -4 0 20", [0.5, 2, 0.5], INK.mist)),
+      );
+    },
+  );
   return [
     drawBand(0, 600, [
       [0.1, mixInks(INK.gray, INK.teal, 0.3)],

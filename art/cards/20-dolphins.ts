@@ -12,12 +12,21 @@ import {
   drawStroke,
   INK,
   mixInks,
+  samplePath,
   type Layer,
   type Picture,
   type Random,
   type Transform,
 } from "../toolkit";
-import { createContour, createCurve, drawCloud, drawFoam, drawStreaks, drawSwell } from "./motifs";
+import {
+  createContour,
+  createCurve,
+  createScallopedPath,
+  drawFoam,
+  drawHatching,
+  drawStreaks,
+  drawSwell,
+} from "./motifs";
 
 /** A bottlenose dolphin in mid-leap, facing right. */
 const BODY = createContour(
@@ -25,7 +34,7 @@ const BODY = createContour(
 );
 const DORSAL_FIN = createContour("36 -58; 12 -82, -18 -100, -44 -102; -30 -86, -28 -68, -42 -48");
 const FLUKES = createContour(
-  "-160 70; -184 78, -208 96, -220 120; -194 110, -166 108; -150 126, -130 148; -128 118, -136 94, -146 78",
+  "-160 70; -182 80, -202 96, -212 118; -188 108, -166 104; -154 118, -134 136; -132 112, -138 94, -146 78",
 );
 const FLIPPER = createContour("96 14; 84 42, 60 66, 34 74; 48 54, 58 34, 62 14");
 const BACK_COLOR = mixInks(INK.slate, INK.indigo, 0.45);
@@ -49,6 +58,13 @@ function drawDolphin(transform: Transform): Layer {
           BACK_COLOR,
         ),
         drawShape(createContour("200 38; 150 23, 100 10, 40 4, -30 8, -80 26, -100 50; 190 70"), INK.white),
+      ),
+      drawHatching(
+        createCurve("120 -20, 40 -40, -50 -30, -120 24"),
+        createCurve("110 0, 40 -8, -50 0, -120 42"),
+        7,
+        [0, 0.7, 0.1, 0.7, 0],
+        mixInks(INK.blue, INK.paleBlue, 0.4),
       ),
       drawStroke(createCurve("148 -10, 116 -32, 70 -47, 20 -53"), [0, 4, 2, 0], INK.paleBlue),
       drawStroke(createCurve("-20 -48, -70 -28, -110 8"), [0, 2.2, 0], INK.paleBlue),
@@ -74,50 +90,67 @@ function drawDolphin(transform: Transform): Layer {
 
 function drawBay(random: Random): Layer {
   const mountain = createContour(
-    "200 400; 260 384, 304 360, 330 336; 337 338; 343 335; 350 337; 376 360, 410 378; 410 400",
+    "10 372; 130 318, 220 226, 278 132; 290 136; 300 130; 312 135; 322 132; 360 196, 420 262; 420 372",
+  );
+  const snowline = samplePath("M226 206Q300 222 376 204", 23).map(
+    ({ x, y, index }) =>
+      `L${x + (x - 300) * (index % 2) * 0.2} ${y + (index % 2 ? random(0, 24) : random(-34, -14))}`,
   );
   return [
-    drawBand(0, 402, [
-      [0, INK.blue],
-      [0.2, INK.paleBlue],
-      [0.6, mixInks(INK.mist, INK.white, 0.5)],
-      [1, mixInks(INK.moon, INK.yellow, 0.35)],
+    drawBand(0, 372, [
+      [0, INK.indigo],
+      [0.2, INK.blue],
+      [0.55, INK.paleBlue],
+      [0.85, INK.moon],
     ]),
-    drawCloud(random, createCurve("-40 390, 0 310, 50 290, 100 320, 160 340, 220 390"), INK.white, INK.mist),
-    drawStreaks(random, { top: 20, bottom: 56, left: 290 }, 4, 150, INK.mist),
+    drawStreaks(random, { top: 30, bottom: 150 }, 20, 110, INK.mist),
     drawShape(
       mountain,
       createGradient([
-        [0.2, mixInks(INK.blue, INK.lavender, 0.5)],
-        [1, INK.mist],
+        [0.1, mixInks(INK.rose, INK.rust, 0.4)],
+        [0.55, INK.peach],
+        [0.95, INK.paper],
       ]),
     ),
     drawClipped(
       mountain,
+      drawHatching(
+        "M282 140Q220 250 110 340",
+        "M318 140Q370 240 430 300",
+        12,
+        [0, 1.6, 0],
+        mixInks(INK.rose, INK.rust, 0.5),
+      ),
       drawShape(
-        "M300 330H380V360L364 355L366 364L354 353L353 367L345 353L341 362L336 352L327 367L328 354L316 363L318 355L300 362Z",
-        INK.white,
+        `M200 120V206${snowline.join("")}V120Z`,
+        createGradient([
+          [0.3, INK.white],
+          [1, INK.pink],
+        ]),
       ),
     ),
-    drawStreaks(random, { top: 386, bottom: 396, left: 160 }, 5, 130, INK.paper),
-    drawBand(400, 600, [
-      [0, INK.blue],
-      [1, INK.indigo],
+    drawShape(
+      createScallopedPath(random, createCurve("280 372; 320 362, 360 354, 410 356; 410 372"), 60),
+      INK.green,
+    ),
+    drawBand(370, 600, [
+      [0, INK.mist],
+      [0.3, INK.aqua],
     ]),
-    drawRipples(random, { top: 403, bottom: 440, right: 400 }, 26, INK.paleBlue),
+    drawRipples(random, { top: 373, bottom: 420, right: 400 }, 30, INK.white),
     drawSwell(
-      createCurve("-20 440, 60 430, 160 448, 260 434, 340 448, 420 432"),
-      44,
-      mixInks(INK.blue, INK.paleBlue, 0.3),
-      INK.indigo,
+      createCurve("-20 424, 60 410, 160 428, 260 414, 340 428, 420 412"),
+      50,
       INK.paleBlue,
+      INK.aqua,
+      INK.white,
     ),
     drawSwell(
-      createCurve("-20 474, 80 492, 190 470, 290 494, 370 474, 420 478"),
-      60,
-      INK.blue,
-      INK.indigo,
-      INK.paleBlue,
+      createCurve("-20 458, 80 476, 190 456, 290 482, 370 460, 420 464"),
+      70,
+      INK.aqua,
+      INK.teal,
+      INK.mist,
     ),
   ];
 }
@@ -141,9 +174,18 @@ export const picture: Picture = {
   description: "富士山の見える朝の海で、二頭のいるかがしぶきを上げ、並んで跳んでいます。",
   draw: (random) => [
     drawBay(random),
-    drawDolphin({ x: 216, y: 142, scale: 0.82, rotationDeg: 2 }),
-    drawDolphin({ x: 162, y: 366, scale: 1.04, rotationDeg: -38 }),
-    drawSplash(random, 80, 540),
+    drawDolphin({ x: 168, y: 268, scale: 1.02, rotationDeg: -22 }),
+    drawDolphin({ x: 240, y: 446, scale: 0.74, rotationDeg: -30 }),
+    drawSplash(random, 60, 500),
+    drawSwell(
+      createCurve("-20 510, 60 494, 150 512, 260 514, 340 498, 420 508"),
+      70,
+      mixInks(INK.teal, INK.aqua, 0.4),
+      INK.blue,
+      INK.paleBlue,
+    ),
+    drawFoam(random, createCurve("-10 508, 60 494, 130 508"), 17),
+    drawSplash(random, 174, 554),
     drawSwell(
       createCurve("-20 548, 80 532, 180 556, 290 530, 360 540, 420 560"),
       80,
@@ -151,6 +193,6 @@ export const picture: Picture = {
       INK.night,
       INK.paleBlue,
     ),
-    drawFoam(random, createCurve("0 544, 80 532, 170 554"), 17),
+    drawFoam(random, createCurve("110 538, 180 555, 260 538"), 17),
   ],
 };

@@ -18,6 +18,7 @@ import {
   type Random,
 } from "../toolkit";
 import {
+  createBokashi,
   createContour,
   createCurve,
   createScallopedPath,
@@ -51,10 +52,7 @@ function drawView(random: Random): Layer {
   const drawIsland = (outline: string, color: string): Layer =>
     drawShape(
       createScallopedPath(random, createCurve(outline), 44),
-      createGradient([
-        [0, color],
-        [1, mixInks(color, INK.aqua, 0.5)],
-      ]),
+      createBokashi(color, mixInks(color, INK.aqua, 0.5)),
     );
   return [
     drawBand(0, 290, [

@@ -1,6 +1,5 @@
 import {
   createEllipsePath,
-  createGradient,
   createRadialGradient,
   createRectanglePath,
   drawBand,
@@ -21,17 +20,11 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import { createContour, createCurve, drawHatching, drawStreaks } from "./motifs";
+import { createBokashi, createContour, createCurve, drawHatching, drawStreaks } from "./motifs";
 
 const WALL_COLOR = mixInks(INK.brown, INK.bark, 0.5);
-const SNOW_FILL = createGradient([
-  [0, INK.white],
-  [1, mixInks(INK.white, INK.paleBlue, 0.6)],
-]);
-const LAMP_FILL = createGradient([
-  [0, INK.moon],
-  [1, mixInks(INK.yellow, INK.orange, 0.45)],
-]);
+const SNOW_FILL = createBokashi(INK.white, mixInks(INK.white, INK.paleBlue, 0.6));
+const LAMP_FILL = createBokashi(INK.moon, mixInks(INK.yellow, INK.orange, 0.45));
 const HOUSES = [
   { x: 366, y: 388, scale: 0.44 },
   { x: 272, y: 410, scale: 0.68 },
@@ -70,14 +63,7 @@ function drawBoathouse(random: Random, transform: Transform): Layer {
     ),
     drawWindow(-44, -132, 8),
     drawLine("M-52 -96H52M-52 -106H52M-52 -96v-12M52 -96v-12M0 -96v-10", 2, INK.bark),
-    drawShape(
-      "M-54 0V-62H54V0Z",
-      createGradient([
-        [0, INK.night],
-        [1, INK.bark],
-      ]),
-      1.2,
-    ),
+    drawShape("M-54 0V-62H54V0Z", createBokashi(INK.night, INK.bark), 1.2),
     drawCircle(
       20,
       -44,
@@ -127,17 +113,11 @@ function drawSnowyHill(random: Random): Layer {
     ]),
     drawShape(
       createContour("150 380; 190 240, 250 206, 290 170, 330 184, 366 176, 410 200; 410 380"),
-      createGradient([
-        [0, mixInks(INK.mist, INK.gray, 0.4)],
-        [1, INK.slate],
-      ]),
+      createBokashi(mixInks(INK.mist, INK.gray, 0.4), INK.slate),
     ),
     drawShape(
       createContour("-10 110; 60 116, 150 170, 250 256, 340 296, 410 310; 410 380; -10 380"),
-      createGradient([
-        [0, INK.mist],
-        [1, INK.gray],
-      ]),
+      createBokashi(INK.mist, INK.gray),
     ),
     [0, 28, 56, 88, 120].map((offset) =>
       samplePath(createCurve("-10 124, 60 130, 150 184, 250 270, 340 306, 410 320"), 19).map(

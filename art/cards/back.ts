@@ -11,6 +11,7 @@ import {
   type Layer,
   type Picture,
 } from "../toolkit";
+import { createBokashi } from "./motifs";
 
 const WAVE_RADIUS = 46;
 const CENTER = { x: 200, y: 300 };
@@ -69,10 +70,7 @@ function drawMoonEmblem(): Layer {
       { rotationDeg: 32 },
       drawShape(
         "M-18 -51A54 54 0 1 1 -18 51A52 52 0 0 0 -18 -51Z",
-        createGradient([
-          [0, INK.moon],
-          [1, mixInks(INK.moon, INK.yellow, 0.6)],
-        ]),
+        createBokashi(INK.moon, mixInks(INK.moon, INK.yellow, 0.6)),
       ),
     ),
   );

@@ -1,6 +1,7 @@
 import { createSplinePath, type Point } from "../../toolkit";
 
-function parsePoints(coordinates: string): Point[] {
+/** Parses `coordinates`, written "x y, x y". */
+export function parsePoints(coordinates: string): Point[] {
   return coordinates.split(",").map((pair) => {
     const [x, y] = pair.trim().split(/\s+/).map(Number);
     return [x, y];

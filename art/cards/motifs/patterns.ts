@@ -1,4 +1,5 @@
 import {
+  createGradient,
   createSplinePath,
   drawRepeated,
   drawStroke,
@@ -9,6 +10,17 @@ import {
   type Point,
   type Random,
 } from "../../toolkit";
+
+/** Creates a gradient between two colors; `angleDeg` is as in `createGradient`. */
+export function createBokashi(fromColor: string, toColor: string, angleDeg?: number): Fill {
+  return createGradient(
+    [
+      [0, fromColor],
+      [1, toColor],
+    ],
+    angleDeg,
+  );
+}
 
 /** Returns `count` paths that change evenly from `fromPath` to `toPath`, both included. */
 export function interpolatePaths(fromPath: string, toPath: string, count: number): string[] {
