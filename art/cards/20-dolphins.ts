@@ -175,7 +175,6 @@ export const picture: Picture = {
   draw: (random) => [
     drawBay(random),
     drawDolphin({ x: 168, y: 268, scale: 1.02, rotationDeg: -22 }),
-    drawDolphin({ x: 240, y: 446, scale: 0.74, rotationDeg: -30 }),
     drawSplash(random, 60, 500),
     drawSwell(
       createCurve("-20 510, 60 494, 150 512, 260 514, 340 498, 420 508"),
@@ -185,6 +184,7 @@ export const picture: Picture = {
       INK.paleBlue,
     ),
     drawFoam(random, createCurve("-10 508, 60 494, 130 508"), 17),
+    drawDolphin({ x: 240, y: 446, scale: 0.74, rotationDeg: -30 }),
     drawSplash(random, 174, 554),
     drawSwell(
       createCurve("-20 548, 80 532, 180 556, 290 530, 360 540, 420 560"),
