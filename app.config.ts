@@ -103,7 +103,7 @@ export default function createAppConfig(): ExpoConfig {
       ],
     },
     plugins: [
-      ["expo-router", { root: "src/app" }],
+      ["expo-router", { root: "src/app", sitemap: false }],
       ["expo-font", { fonts: [...PRINT_FONTS, HANDWRITING_FONT] }],
       [
         "expo-splash-screen",
