@@ -2,6 +2,8 @@ const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
 const FEATURES = [
+  "shell",
+  "explore",
   "sheet",
   "today",
   "moon",

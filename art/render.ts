@@ -1,5 +1,13 @@
-// Usage: npm run art [-- <regular expression for source paths, such as "prints/0[1-3]">]
+// Usage: npm run art [-- <regular expression for picture sources, such as "prints/0[1-3]">]
+import { renderIcons } from "./renderIcons";
 import { renderPictures } from "./renderPictures";
+import { renderSounds } from "./renderSounds";
 
-const [pattern] = process.argv.slice(2);
-void renderPictures(pattern ? new RegExp(pattern) : undefined);
+async function renderAssets(pattern: string | undefined): Promise<void> {
+  if (pattern) return renderPictures(new RegExp(pattern));
+  await renderPictures();
+  await renderIcons();
+  await renderSounds();
+}
+
+void renderAssets(process.argv[2]);

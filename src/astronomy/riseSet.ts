@@ -16,9 +16,9 @@ type DayFunction = (fraction: number) => number;
 type DailyMotion = { getHourAngleDeg: DayFunction; getSemiArcCosine: DayFunction };
 
 /** The topocentric altitude of the centre: the upper limb, with refraction, is on the horizon. */
-const SUN_HORIZON_DEG = -0.833;
+export const SUN_HORIZON_DEG = -0.833;
 /** The topocentric altitude of the centre: NAOJ times the Moon by its centre, with 34′ of refraction. */
-const MOON_HORIZON_DEG = -34 / 60;
+export const MOON_HORIZON_DEG = -34 / 60;
 const SIDEREAL_DEG_PER_DAY = 360.98564736629;
 const REFINEMENT_COUNT = 3;
 

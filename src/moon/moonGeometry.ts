@@ -38,3 +38,23 @@ export function createMoonShadowPath(phaseAngleDeg: number): string {
   const terminatorSweep = isCrescent ? limbSweep : 1 - limbSweep;
   return `M0 -1A1 1 0 0 ${limbSweep} 0 1A${terminatorRadius} 1 0 0 ${terminatorSweep} 0 -1Z`;
 }
+
+const TICK_COUNT = 30;
+
+function createTickPath(index: number): string {
+  const angleRad = (index / TICK_COUNT) * 2 * Math.PI;
+  const isNewOrFull = index % (TICK_COUNT / 2) === 0;
+  const [start, end] = [1.12, isNewOrFull ? 1.23 : 1.18].map(
+    (radius) => `${(radius * Math.sin(angleRad)).toFixed(3)} ${(-radius * Math.cos(angleRad)).toFixed(3)}`,
+  );
+  return `M${start}L${end}`;
+}
+
+/** The ring of days around the sheet's moon. Its marker stands at the phase angle, clockwise from the top. */
+export const DIAL = {
+  viewBox: "-1.24 -1.24 2.48 2.48",
+  tickPath: Array.from({ length: TICK_COUNT }, (_, index) => createTickPath(index)).join(""),
+  lineWidth: 0.018,
+  markerDistance: 1.15,
+  markerRadius: 0.06,
+} as const;

@@ -35,7 +35,7 @@ export interface PdfOutput {
 export interface WidgetHost {
   readSnapshot(): Promise<string | null>;
   /** Replaces the snapshot atomically and reloads the widgets. */
-  writeSnapshot(json: string): Promise<void>;
+  writeSnapshot(snapshot: string): Promise<void>;
 }
 
 /** Everything that the app needs from its host. The entry point supplies the implementations. */

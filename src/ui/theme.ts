@@ -10,6 +10,7 @@ export const colors = {
   accent: "#B93A26",
   /** Saturdays, tides and links. */
   link: "#2B5C85",
+  errorBackground: "#FCF1EA",
   marker: "#C9992E",
   binding: "#1C3557",
   night: "#0D1A2E",

@@ -1,0 +1,2 @@
+import type { PdfOutput } from "@/services/types";
+export const browserPdfOutput = {} as PdfOutput;

@@ -1,0 +1,139 @@
+import { test as baseTest, type CDPSession, type Locator, type Page } from "@playwright/test";
+import { PREVIEW_OPTIONS_KEY, type PreviewOptions } from "../../dev/previewOptions";
+
+export { expect } from "@playwright/test";
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface LaunchOptions extends Partial<PreviewOptions> {
+  /** `YYYY-MM-DDTHH:mm:ss` in Japan. The clock runs on from there. */
+  japanTime?: string;
+  /** Replaces the stored data. Without it, the data of the previous launch remains. */
+  items?: Record<string, string>;
+  path?: string;
+}
+
+export const TODAY = "2027-01-17";
+export const YESTERDAY = "2027-01-16";
+
+/** Drives the browser preview as a user holds the phone. */
+export class Preview {
+  constructor(
+    readonly page: Page,
+    readonly session: CDPSession,
+  ) {}
+
+  async launch({ japanTime = `${TODAY}T07:12:00`, items, path = "/", ...options }: LaunchOptions = {}) {
+    await this.page.goto("/blank");
+    if (items) await this.replaceStoredItems(items);
+    const clockOffsetMs = Date.parse(`${japanTime}+09:00`) - Date.now();
+    await this.page.evaluate(
+      ([key, json]) => localStorage.setItem(key, json),
+      [PREVIEW_OPTIONS_KEY, JSON.stringify({ clockOffsetMs, ...options })],
+    );
+    await this.page.goto(path);
+    await this.page.locator("#root [role]").first().waitFor({ state: "attached" });
+  }
+
+  /** Writes to idb-keyval's default database from a page without the app, which would write to it too. */
+  private replaceStoredItems(items: Record<string, string>) {
+    return this.page.evaluate(
+      (json) =>
+        new Promise((resolve) => {
+          const request = indexedDB.open("keyval-store");
+          request.onupgradeneeded = () => request.result.createObjectStore("keyval");
+          request.onsuccess = () => {
+            const transaction = request.result.transaction("keyval", "readwrite");
+            const store = transaction.objectStore("keyval");
+            store.clear();
+            for (const [key, value] of Object.entries(JSON.parse(json))) store.put(value, key);
+            transaction.oncomplete = resolve;
+          };
+        }),
+      JSON.stringify(items),
+    );
+  }
+
+  setOptions(changes: Partial<PreviewOptions>) {
+    return this.page.evaluate((options) => window.preview.setOptions(options), changes);
+  }
+
+  /** Moves the clock and returns the app to the foreground. */
+  async setJapanTime(japanTime: string) {
+    await this.setOptions({ clockOffsetMs: Date.parse(`${japanTime}+09:00`) - Date.now() });
+    await this.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  }
+
+  listStoredItems() {
+    return this.page.evaluate(() => window.preview.listStoredItems());
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole("button", { name, exact: true }).last();
+  }
+
+  async getCenter(locator: Locator): Promise<Point> {
+    const box = (await locator.boundingBox())!;
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  }
+
+  async pressTouch(point: Point) {
+    await this.session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [point] });
+  }
+
+  async moveTouch(points: Point[]) {
+    for (const point of points) {
+      await this.session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [point] });
+    }
+  }
+
+  async releaseTouch() {
+    await this.session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  }
+
+  /** Presses the print and moves up by `distance`, without releasing. */
+  async liftSheet(distance: number) {
+    const start = await this.getCenter(this.getButton(/^七十二候/));
+    await this.pressTouch(start);
+    const stepCount = Math.ceil(distance / 8);
+    await this.moveTouch(
+      Array.from({ length: stepCount }, (_, step) => ({
+        x: start.x,
+        y: start.y - (distance * (step + 1)) / stepCount,
+      })),
+    );
+  }
+
+  /** Presses the top of the moon and circles it clockwise by `angleDeg`, without releasing. */
+  async turnMoon(angleDeg: number, { stepDeg = 6, radius = 44 } = {}) {
+    const center = await this.getCenter(this.page.getByRole("slider", { name: "月" }).last());
+    const getPoint = (deg: number, distance: number): Point => ({
+      x: center.x + distance * Math.sin((deg * Math.PI) / 180),
+      y: center.y - distance * Math.cos((deg * Math.PI) / 180),
+    });
+    const stepCount = Math.ceil(Math.abs(angleDeg) / stepDeg);
+    await this.pressTouch(getPoint(0, 36));
+    await this.moveTouch(
+      Array.from({ length: stepCount + 1 }, (_, step) => getPoint((angleDeg * step) / stepCount, radius)),
+    );
+  }
+
+  /** Holds the print until the sky shows, without releasing. */
+  async holdSheet() {
+    await this.pressTouch(await this.getCenter(this.getButton(/^七十二候/)));
+    await this.page.getByRole("heading", { name: /のいまの空$/ }).waitFor();
+  }
+}
+
+export const test = baseTest.extend<{ preview: Preview }>({
+  preview: async ({ page }, provide) => {
+    const errors: Error[] = [];
+    page.on("pageerror", (error) => errors.push(error));
+    await page.route("**/blank", (route) => route.fulfill({ contentType: "text/html", body: "" }));
+    await provide(new Preview(page, await page.context().newCDPSession(page)));
+    baseTest.expect(errors).toEqual([]);
+  },
+});

@@ -1,0 +1,16 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import * as SplashScreen from "expo-splash-screen";
+import { createElement, type ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
+import { deviceServices } from "@/services/device/deviceServices";
+import { App } from "@/shell/App";
+
+function DeviceApp(): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return createElement(App, { services: deviceServices, fontScale });
+}
+
+void SplashScreen.preventAutoHideAsync();
+SplashScreen.setOptions({ fade: true });
+registerRootComponent(DeviceApp);

@@ -1,0 +1,1 @@
+export { AlbumCardScreen as default } from "@/cards/components/AlbumCardScreen";

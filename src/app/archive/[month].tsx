@@ -1,0 +1,1 @@
+export { ArchiveMonthScreen as default } from "@/archive/components/ArchiveMonthScreen";

@@ -1,0 +1,1 @@
+export { ArchivedSheetScreen as default } from "@/archive/components/ArchivedSheetScreen";

@@ -1,0 +1,1 @@
+export { CardDrawScreen as default } from "@/cards/components/CardDrawScreen";

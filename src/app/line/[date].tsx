@@ -1,0 +1,1 @@
+export { DiaryEditorScreen as default } from "@/diary/components/DiaryEditorScreen";

@@ -1,0 +1,1 @@
+export { SkyScreen as default } from "@/sky/components/SkyScreen";

@@ -1,0 +1,1 @@
+export { TermCardScreen as default } from "@/terms/components/TermCardScreen";

@@ -1,0 +1,82 @@
+import { router, useIsFocused } from "expo-router";
+import { useCallback, useEffect, useState, type ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useServices } from "@/services/ServicesContext";
+import { useToday } from "@/services/TodayContext";
+import { useAmbientLoop } from "@/settings/hooks/useSound";
+import { SeaScreen } from "@/sheet/components/SeaScreen";
+import { CARD_DRAWS } from "@/storage/records";
+import { useStore } from "@/storage/StoreContext";
+import { isUnreadable, useCachedRecord } from "@/storage/useRecord";
+import { useSaveAction } from "@/storage/useSaveAction";
+import { ErrorBanner } from "@/ui/ErrorBanner";
+import { NavigationAction, NavigationBar } from "@/ui/NavigationBar";
+import { useBottomPadding } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
+import { colors, SCREEN_PADDING } from "@/ui/theme";
+import { offerCards, pickCard } from "../cardActions";
+import { useCardWidths } from "../cardLayout";
+import { CardDisclaimer } from "./CardCaption";
+import { CardFace } from "./CardFace";
+import { CardTable } from "./CardTable";
+
+export function CardDrawScreen(): ReactElement {
+  const { clock, random } = useServices();
+  const store = useStore();
+  // Fixed when the screen opens, so that midnight does not replace the cards on the table.
+  const [date] = useState(useToday());
+  const draw = useCachedRecord(CARD_DRAWS.locate(date));
+  const { run, hasFailed } = useSaveAction();
+  const { rowCardWidth } = useCardWidths();
+  const bottomPadding = useBottomPadding();
+  useAmbientLoop(useIsFocused());
+
+  const offer = useCallback(
+    () => void run(() => offerCards(store, date, random)),
+    [run, store, date, random],
+  );
+  useEffect(offer, [offer]);
+
+  return (
+    <SeaScreen period="night">
+      <NavigationBar color={colors.textOnDark}>
+        <NavigationAction label="札の帖" color={colors.textOnDark} onPress={() => router.push("/album")} />
+      </NavigationBar>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, bottomPadding]}>
+        <Text
+          variant="strong"
+          size={18}
+          role="heading"
+          color={colors.textOnDark}
+          isCentered
+          style={styles.title}
+        >
+          きょうの海の札
+        </Text>
+        {hasFailed && (
+          <ErrorBanner
+            message={isUnreadable(draw) ? "きょうの札を読み込めませんでした" : undefined}
+            action={draw.value ? undefined : { label: "もう一度", onPress: offer }}
+          />
+        )}
+        {draw.value ? (
+          <CardTable
+            draw={draw.value}
+            onPick={(cardId) => run(() => pickCard(store, date, cardId, clock.now()))}
+          />
+        ) : (
+          <View style={styles.deck}>
+            <CardFace cardId={null} width={rowCardWidth} />
+          </View>
+        )}
+        <CardDisclaimer color={colors.textOnDarkSecondary} />
+      </ScrollView>
+    </SeaScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: "space-between", gap: 14, paddingHorizontal: SCREEN_PADDING },
+  title: { letterSpacing: 3 },
+  deck: { alignItems: "center", paddingBottom: 126 },
+});

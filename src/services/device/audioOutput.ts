@@ -1,0 +1,67 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from "expo-audio";
+import type { AudioOutput } from "../types";
+
+const SOUND_ASSETS = {
+  tear: require("@/assets/audio/tear.wav"),
+  flip: require("@/assets/audio/flip.wav"),
+  tick: require("@/assets/audio/tick.wav"),
+  waves: require("@/assets/audio/waves.wav"),
+};
+type SoundName = keyof typeof SOUND_ASSETS;
+
+const FADE = { intervalMs: 40, volumeStep: 0.05 };
+
+/** Creates each player at its first use, so that launching the app touches no audio. */
+export function createAudioOutput(): AudioOutput {
+  const players = new Map<SoundName, AudioPlayer>();
+  let audioMode: Promise<void> | undefined;
+  let fadeTimer: ReturnType<typeof setInterval> | undefined;
+  let loopUserCount = 0;
+
+  async function getPlayer(name: SoundName): Promise<AudioPlayer> {
+    audioMode ??= setAudioModeAsync({
+      playsInSilentMode: false,
+      interruptionMode: "mixWithOthers",
+      shouldPlayInBackground: false,
+    });
+    await audioMode;
+    const player = players.get(name) ?? createAudioPlayer(SOUND_ASSETS[name]);
+    players.set(name, player);
+    return player;
+  }
+
+  /** Fades the loop in while anything uses it, and out when nothing does. */
+  async function updateLoop(): Promise<void> {
+    const player = await getPlayer("waves");
+    const isAudible = loopUserCount > 0;
+    if (isAudible && !player.playing) {
+      player.loop = true;
+      player.volume = 0;
+      player.play();
+    }
+    let volume = player.volume;
+    clearInterval(fadeTimer);
+    fadeTimer = setInterval(() => {
+      volume = Math.min(Math.max(volume + (isAudible ? FADE.volumeStep : -FADE.volumeStep), 0), 1);
+      player.volume = volume;
+      if (volume === 0) player.pause();
+      if (volume === 0 || volume === 1) clearInterval(fadeTimer);
+    }, FADE.intervalMs);
+  }
+
+  return {
+    async playEffect(name) {
+      const player = await getPlayer(name);
+      await player.seekTo(0);
+      player.play();
+    },
+    startLoop() {
+      loopUserCount++;
+      void updateLoop();
+      return () => {
+        loopUserCount--;
+        void updateLoop();
+      };
+    },
+  };
+}

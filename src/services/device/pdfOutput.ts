@@ -1,0 +1,2 @@
+import type { PdfOutput } from "../types";
+export const devicePdfOutput = {} as PdfOutput;

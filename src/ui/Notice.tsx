@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Emblem } from "./Emblem";
+import { Text } from "./Text";
+import { colors, SCREEN_PADDING } from "./theme";
+
+interface NoticeProps {
+  title: string;
+  message: string;
+  /** The buttons that say what to do next. */
+  children?: ReactNode;
+}
+
+/** An empty or error state that fills its parent. */
+export function Notice({ title, message, children }: NoticeProps): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.container} alwaysBounceVertical={false}>
+      <Emblem />
+      <Text variant="heading" role="heading" isCentered style={styles.title}>
+        {title}
+      </Text>
+      <Text color={colors.textSecondary} isCentered>
+        {message}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: SCREEN_PADDING,
+    paddingBottom: 96,
+  },
+  title: { marginTop: 22, marginBottom: 10 },
+  actions: { gap: 12, marginTop: 26, minWidth: 200 },
+});

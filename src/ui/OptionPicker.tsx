@@ -1,0 +1,59 @@
+import { Picker } from "@react-native-picker/picker";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, fonts } from "./theme";
+
+export interface PickerOption {
+  value: string;
+  label: string;
+}
+
+interface OptionPickerProps {
+  /** What a screen reader says, and the title of the list on Android. */
+  label: string;
+  options: readonly PickerOption[];
+  value: string;
+  onChange: (value: string) => void;
+  /** The picker's share of its row. */
+  flex?: number;
+}
+
+/** The platform's picker: a wheel on iOS and a field that opens a list on Android. */
+export function OptionPicker({ label, options, value, onChange, flex }: OptionPickerProps): ReactElement {
+  return (
+    <View style={[styles.frame, { flex }]}>
+      <Picker
+        accessibilityLabel={label}
+        prompt={label}
+        selectedValue={value}
+        onValueChange={(selectedValue) => onChange(selectedValue)}
+        style={styles.picker}
+        itemStyle={styles.wheel}
+        dropdownIconColor={colors.link}
+      >
+        {options.map((option) => (
+          <Picker.Item key={option.value} value={option.value} label={option.label} />
+        ))}
+      </Picker>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    borderRadius: 4,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    backgroundColor: colors.paper,
+    overflow: "hidden",
+  },
+  picker: {
+    minHeight: 54,
+    borderWidth: 0,
+    backgroundColor: colors.paper,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: 17,
+  },
+  wheel: { height: 150, color: colors.text, fontFamily: fonts.regular, fontSize: 17 },
+});
