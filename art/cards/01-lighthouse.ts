@@ -1,16 +1,26 @@
 import {
+  createBokashi,
+  createContour,
+  createCurve,
   createGradient,
   createRadialGradient,
   createRectanglePath,
+  createScallopedPath,
   drawBand,
   drawCircle,
   drawClipped,
+  drawCloud,
+  drawDistantBird,
+  drawFoam,
   drawGroup,
+  drawHatching,
   drawLine,
   drawRepeated,
   drawRipples,
+  drawRock,
   drawShape,
   drawSpecks,
+  drawStreaks,
   drawStroke,
   INK,
   mixInks,
@@ -18,18 +28,6 @@ import {
   type Picture,
   type Random,
 } from "../toolkit";
-import {
-  createBokashi,
-  createContour,
-  createCurve,
-  createScallopedPath,
-  drawCloud,
-  drawDistantBird,
-  drawFoam,
-  drawHatching,
-  drawRock,
-  drawStreaks,
-} from "./motifs";
 
 const TOWER = "M-27 0H27L41 236H-41Z";
 const CLIFF = createContour(

@@ -1,14 +1,20 @@
 import {
+  createContour,
+  createCurve,
   createEllipsePath,
   createGradient,
   drawBand,
   drawCircle,
   drawClipped,
+  drawEye,
   drawGroup,
+  drawHatching,
   drawLine,
   drawRepeated,
   drawShape,
+  drawSmallFish,
   drawSpecks,
+  drawStreaks,
   drawStroke,
   INK,
   mixInks,
@@ -18,7 +24,6 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import { createContour, createCurve, drawEye, drawHatching, drawSmallFish, drawStreaks } from "./motifs";
 
 /** A humpback in side view, facing right. */
 const BODY = createContour(

@@ -1,12 +1,18 @@
 import {
+  createBokashi,
+  createContour,
+  createCurve,
   createEllipsePath,
   createGradient,
   createRadialGradient,
+  createScallopedPath,
   createSplinePath,
   drawBand,
   drawCircle,
   drawClipped,
+  drawCloud,
   drawGroup,
+  drawHatching,
   drawLine,
   drawRepeated,
   drawRipples,
@@ -21,14 +27,6 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import {
-  createBokashi,
-  createContour,
-  createCurve,
-  createScallopedPath,
-  drawCloud,
-  drawHatching,
-} from "./motifs";
 
 const RADIUS = 100;
 

@@ -1,4 +1,6 @@
 import {
+  createContour,
+  createCurve,
   createEllipsePath,
   createGradient,
   createRadialGradient,
@@ -11,9 +13,11 @@ import {
   drawRepeated,
   drawShape,
   drawSpecks,
+  drawStreaks,
   drawStroke,
   INK,
   mixInks,
+  offsetPoint,
   samplePath,
   type Layer,
   type Picture,
@@ -21,7 +25,6 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import { createContour, createCurve, drawStreaks, offsetPoint } from "./motifs";
 
 const BELL = createContour(
   "-100 0; -92 -38, -56 -74, 0 -86, 56 -74, 92 -38, 100 0; 60 17, 0 23, -60 17, -100 0",

@@ -1,12 +1,15 @@
 import {
+  createContour,
   createEllipsePath,
   createRadialGradient,
   drawBand,
+  drawCells,
   drawClipped,
   drawGroup,
   drawLine,
   drawRepeated,
   drawShape,
+  drawSmallFish,
   drawSpecks,
   drawStroke,
   INK,
@@ -16,7 +19,6 @@ import {
   type Picture,
   type Random,
 } from "../toolkit";
-import { createContour, drawCells, drawSmallFish } from "./motifs";
 
 /** A green turtle seen from above with its head up. Paired parts describe the right side. */
 const SHELL = createContour(

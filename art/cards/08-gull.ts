@@ -1,11 +1,21 @@
 import {
+  createBokashi,
+  createContour,
+  createCurve,
   createGradient,
+  createScallopedPath,
   drawBand,
+  drawCloud,
+  drawDistantBird,
+  drawEye,
   drawGroup,
+  drawHatching,
   drawRipples,
   drawShape,
   drawStroke,
+  drawSwell,
   INK,
+  interpolatePaths,
   mixInks,
   samplePath,
   type Fill,
@@ -14,18 +24,6 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import {
-  createBokashi,
-  createContour,
-  createCurve,
-  createScallopedPath,
-  drawCloud,
-  drawDistantBird,
-  drawEye,
-  drawHatching,
-  drawSwell,
-  interpolatePaths,
-} from "./motifs";
 
 const BODY = createContour(
   "66 300, 78 280, 102 274, 130 286, 176 296, 236 312, 290 338, 310 356, 280 366, 224 376, 166 366, 122 342, 96 318, 74 310",

@@ -1,30 +1,28 @@
 import {
+  createBokashi,
+  createContour,
+  createCurve,
   createGradient,
   drawBand,
   drawCircle,
   drawClipped,
+  drawDistantBird,
   drawGroup,
+  drawHatching,
   drawLine,
   drawRipples,
   drawShape,
+  drawStreaks,
   drawStroke,
   INK,
+  interpolatePaths,
   mixInks,
+  parsePoints,
   samplePath,
   type Layer,
   type Picture,
   type Random,
 } from "../toolkit";
-import {
-  createBokashi,
-  createContour,
-  createCurve,
-  drawDistantBird,
-  drawHatching,
-  drawStreaks,
-  interpolatePaths,
-  parsePoints,
-} from "./motifs";
 
 const SAIL_LEFT = createCurve("-84 -330, -116 -250, -122 -160, -92 -72");
 const SAIL_RIGHT = createCurve("96 -346, 72 -260, 68 -170, 92 -82");

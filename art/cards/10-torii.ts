@@ -1,11 +1,15 @@
 import {
+  createBokashi,
+  createCurve,
   createEllipsePath,
   createGradient,
+  createScallopedPath,
   drawBand,
   drawGroup,
   drawLine,
   drawRepeated,
   drawShape,
+  drawStreaks,
   drawStroke,
   INK,
   mixInks,
@@ -13,7 +17,6 @@ import {
   type Picture,
   type Random,
 } from "../toolkit";
-import { createBokashi, createCurve, createScallopedPath, drawStreaks } from "./motifs";
 
 const WATERLINE = 470;
 const SHADE_COLOR = mixInks(INK.vermilion, INK.crimson, 0.6);

@@ -1,13 +1,21 @@
 import {
+  createContour,
+  createCurve,
   createRadialGradient,
+  createScallopedPath,
   createStrokeOutline,
   drawBand,
+  drawCells,
   drawCircle,
   drawClipped,
+  drawFoam,
   drawGroup,
+  drawPinePad,
   drawRepeated,
   drawRipples,
+  drawRock,
   drawShape,
+  drawStreaks,
   drawStroke,
   INK,
   mixInks,
@@ -15,16 +23,6 @@ import {
   type Picture,
   type Random,
 } from "../toolkit";
-import {
-  createContour,
-  createCurve,
-  createScallopedPath,
-  drawCells,
-  drawFoam,
-  drawPinePad,
-  drawRock,
-  drawStreaks,
-} from "./motifs";
 
 const TRUNK = createCurve("60 462, 76 408, 124 356, 132 296, 104 240, 130 180, 186 140, 206 96");
 const TRUNK_WIDTHS = [62, 40, 35, 31, 26, 19, 12, 5];

@@ -1,4 +1,7 @@
 import {
+  createBokashi,
+  createContour,
+  createCurve,
   createEllipsePath,
   createGradient,
   createSplinePath,
@@ -7,28 +10,23 @@ import {
   drawCircle,
   drawClipped,
   drawGroup,
+  drawHatching,
   drawLine,
   drawRepeated,
+  drawRock,
   drawShape,
+  drawSmallFish,
   drawSpecks,
   drawStroke,
   INK,
   mixInks,
+  offsetPoint,
   samplePath,
   type Layer,
   type Picture,
   type Point,
   type Random,
 } from "../toolkit";
-import {
-  createBokashi,
-  createContour,
-  createCurve,
-  drawHatching,
-  drawRock,
-  drawSmallFish,
-  offsetPoint,
-} from "./motifs";
 
 interface Arm {
   spine: string;

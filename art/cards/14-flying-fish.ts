@@ -1,14 +1,21 @@
 import {
+  createContour,
+  createCurve,
   createGradient,
   drawBand,
   drawCircle,
   drawClipped,
+  drawEye,
+  drawFoam,
   drawGroup,
   drawLine,
   drawRepeated,
   drawShape,
+  drawStreaks,
   drawStroke,
+  drawSwell,
   INK,
+  interpolatePaths,
   mixInks,
   samplePath,
   type Fill,
@@ -17,15 +24,6 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import {
-  createContour,
-  createCurve,
-  drawEye,
-  drawFoam,
-  drawStreaks,
-  drawSwell,
-  interpolatePaths,
-} from "./motifs";
 
 const BODY = createContour(
   "170 2; 156 -14, 120 -25, 50 -29, -40 -24, -110 -13, -150 -6; -150 7; -100 16, -30 28, 50 30, 120 23, 156 13, 170 2",

@@ -1,31 +1,29 @@
 import {
+  createBokashi,
+  createContour,
+  createCurve,
   createGradient,
   drawBand,
+  drawCells,
   drawClipped,
+  drawFoam,
   drawGroup,
+  drawHatching,
   drawLine,
   drawRepeated,
   drawShape,
   drawSpecks,
   drawStroke,
   INK,
+  interpolatePaths,
   mixInks,
+  offsetPoint,
   samplePath,
   type Layer,
   type Picture,
   type Random,
   type Transform,
 } from "../toolkit";
-import {
-  createBokashi,
-  createContour,
-  createCurve,
-  drawCells,
-  drawFoam,
-  drawHatching,
-  interpolatePaths,
-  offsetPoint,
-} from "./motifs";
 
 /** A trumpet shell with its apex up and its aperture toward the viewer. */
 const BODY_WHORL = createContour(

@@ -1,14 +1,21 @@
 import {
+  createBokashi,
+  createContour,
+  createCurve,
   createGradient,
   drawBand,
   drawCircle,
   drawClipped,
+  drawEye,
   drawGroup,
+  drawHatching,
   drawLine,
   drawRepeated,
+  drawRock,
   drawShape,
   drawStroke,
   INK,
+  interpolatePaths,
   mixInks,
   samplePath,
   type Layer,
@@ -16,15 +23,6 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import {
-  createBokashi,
-  createContour,
-  createCurve,
-  drawEye,
-  drawHatching,
-  drawRock,
-  interpolatePaths,
-} from "./motifs";
 
 /** A red sea bream in side view, facing left. */
 const BODY = createContour(

@@ -1,11 +1,16 @@
 import {
+  createBokashi,
+  createContour,
+  createCurve,
   createEllipsePath,
   createGradient,
   createSplinePath,
   drawBand,
   drawCircle,
   drawClipped,
+  drawEye,
   drawGroup,
+  drawHatching,
   drawLine,
   drawRepeated,
   drawShape,
@@ -13,6 +18,7 @@ import {
   drawStroke,
   INK,
   mixInks,
+  offsetPoint,
   samplePath,
   type Layer,
   type Picture,
@@ -20,7 +26,6 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import { createBokashi, createContour, createCurve, drawEye, drawHatching, offsetPoint } from "./motifs";
 
 const BODY_RINGS = createCurve(
   "220 142, 248 172, 240 220, 214 272, 210 322, 218 372, 214 422, 222 470, 214 510, 188 530, 160 520, 154 496, 168 482, 183 490, 178 502",

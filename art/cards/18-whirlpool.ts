@@ -1,16 +1,25 @@
 import {
+  createBokashi,
+  createContour,
+  createCurve,
   createEllipsePath,
   createRadialGradient,
   createSplinePath,
   drawBand,
   drawCircle,
+  drawFoam,
   drawGroup,
+  drawHatching,
+  drawPinePad,
   drawRepeated,
   drawRipples,
+  drawRock,
   drawShape,
   drawStroke,
   INK,
   mixInks,
+  offsetPoint,
+  parsePoints,
   samplePath,
   type Layer,
   type Picture,
@@ -18,17 +27,6 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import {
-  createBokashi,
-  createContour,
-  createCurve,
-  drawFoam,
-  drawHatching,
-  drawPinePad,
-  drawRock,
-  offsetPoint,
-  parsePoints,
-} from "./motifs";
 
 const ORIGIN = { x: 0, y: 0 };
 const OUTER_RADIUS = 340;

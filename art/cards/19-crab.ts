@@ -1,22 +1,27 @@
 import {
+  createBokashi,
+  createContour,
+  createCurve,
   createGradient,
   createSplinePath,
   drawBand,
   drawCircle,
   drawClipped,
+  drawFoam,
   drawGroup,
+  drawHatching,
   drawShape,
   drawSpecks,
   drawStroke,
   INK,
   mixInks,
+  parsePoints,
   samplePath,
   type Layer,
   type Picture,
   type Point,
   type Random,
 } from "../toolkit";
-import { createBokashi, createContour, createCurve, drawFoam, drawHatching, parsePoints } from "./motifs";
 
 /** A shore crab seen from above with its eyes up. Paired parts describe the right side. */
 const CARAPACE = createContour(
@@ -172,14 +177,7 @@ function drawSandyShore(random: Random): Layer {
       const outline = createContour("-26 2, -16 -16, 10 -19, 27 -4, 18 15, -8 18");
       return drawGroup(
         { x, y, scale, rotationDeg: random(-50, 50) },
-        drawShape(
-          outline,
-          createGradient([
-            [0, mixInks(INK.slate, INK.gray, random())],
-            [1, INK.indigo],
-          ]),
-          1 / scale,
-        ),
+        drawShape(outline, createBokashi(mixInks(INK.slate, INK.gray, random()), INK.indigo), 1 / scale),
         drawClipped(outline, drawStroke("M-10 -22Q4 -4 0 20", [0.5, 2, 0.5], INK.mist)),
       );
     },

@@ -1,15 +1,22 @@
 import {
+  createContour,
+  createCurve,
   createGradient,
+  createScallopedPath,
   drawBand,
   drawBlurred,
   drawCircle,
   drawClipped,
+  drawFoam,
   drawGroup,
+  drawHatching,
   drawLine,
   drawRepeated,
   drawRipples,
   drawShape,
+  drawStreaks,
   drawStroke,
+  drawSwell,
   INK,
   mixInks,
   samplePath,
@@ -18,15 +25,6 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import {
-  createContour,
-  createCurve,
-  createScallopedPath,
-  drawFoam,
-  drawHatching,
-  drawStreaks,
-  drawSwell,
-} from "./motifs";
 
 /** A bottlenose dolphin in mid-leap, facing right. */
 const BODY = createContour(

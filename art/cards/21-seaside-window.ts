@@ -1,32 +1,30 @@
 import {
+  createBokashi,
+  createContour,
+  createCurve,
   createGradient,
   createRadialGradient,
   createRectanglePath,
+  createScallopedPath,
   drawBand,
   drawCircle,
   drawClipped,
+  drawCloud,
   drawGroup,
+  drawHatching,
   drawLine,
   drawRepeated,
   drawRipples,
   drawShape,
+  drawSmallFish,
   drawStroke,
   INK,
   mixInks,
+  offsetPoint,
   type Layer,
   type Picture,
   type Random,
 } from "../toolkit";
-import {
-  createBokashi,
-  createContour,
-  createCurve,
-  createScallopedPath,
-  drawCloud,
-  drawHatching,
-  drawSmallFish,
-  offsetPoint,
-} from "./motifs";
 
 const WOOD_COLOR = mixInks(INK.brown, INK.bark, 0.4);
 const SILL_Y = 452;

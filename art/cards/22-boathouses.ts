@@ -1,4 +1,7 @@
 import {
+  createBokashi,
+  createContour,
+  createCurve,
   createEllipsePath,
   createRadialGradient,
   createRectanglePath,
@@ -6,11 +9,13 @@ import {
   drawCircle,
   drawClipped,
   drawGroup,
+  drawHatching,
   drawLine,
   drawRepeated,
   drawRipples,
   drawShape,
   drawSpecks,
+  drawStreaks,
   drawStroke,
   INK,
   mixInks,
@@ -20,7 +25,6 @@ import {
   type Random,
   type Transform,
 } from "../toolkit";
-import { createBokashi, createContour, createCurve, drawHatching, drawStreaks } from "./motifs";
 
 const WALL_COLOR = mixInks(INK.brown, INK.bark, 0.5);
 const SNOW_FILL = createBokashi(INK.white, mixInks(INK.white, INK.paleBlue, 0.6));

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   drawCircle,
@@ -11,7 +12,6 @@ import {
   type Layer,
   type Picture,
 } from "../toolkit";
-import { createBokashi } from "./motifs";
 
 const WAVE_RADIUS = 46;
 const CENTER = { x: 200, y: 300 };

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   drawBand,
   drawBlurred,
@@ -89,10 +90,7 @@ function drawMorningSea(random: Random): Layer {
 }
 
 function drawPlumBlossom(random: Random, x: number, y: number, scale: number): Layer {
-  const petal = createGradient([
-    [0, mixInks(INK.rose, INK.vermilion, 0.3)],
-    [1, INK.crimson],
-  ]);
+  const petal = createBokashi(mixInks(INK.rose, INK.vermilion, 0.3), INK.crimson);
   return drawGroup(
     { x, y, scale, rotationDeg: random(0, 180), scaleY: random(0.72, 1) },
     drawRepeated(5, (index) =>

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createStrokeOutline,
@@ -101,10 +102,7 @@ function drawWinterShore(random: Random): Layer {
     ]),
     drawShape(
       "M-10 150Q40 120 80 140T170 150 270 180 400 186 500 160 610 170V210H-10Z",
-      createGradient([
-        [0, INK.white],
-        [1, mixInks(INK.lavender, INK.paleBlue, 0.5)],
-      ]),
+      createBokashi(INK.white, mixInks(INK.lavender, INK.paleBlue, 0.5)),
     ),
     drawRepeated(90, () =>
       drawStroke(
@@ -159,10 +157,7 @@ function drawIceHole(): Layer {
   return [
     drawShape(
       "M128 264L104 250 140 240 150 226 214 224 240 216 310 226 350 224 366 240 404 248 380 264Z",
-      createGradient([
-        [0, INK.indigo],
-        [1, INK.teal],
-      ]),
+      createBokashi(INK.indigo, INK.teal),
       0.8,
       INK.indigo,
     ),

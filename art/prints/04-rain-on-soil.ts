@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createSplinePath,
@@ -19,10 +20,7 @@ import {
 } from "../toolkit";
 
 const WET_SOIL = mixInks(INK.bark, INK.black, 0.25);
-const PUDDLE = createGradient([
-  [0, INK.mist],
-  [1, mixInks(INK.paleBlue, INK.slate, 0.3)],
-]);
+const PUDDLE = createBokashi(INK.mist, mixInks(INK.paleBlue, INK.slate, 0.3));
 
 function drawRainyCoast(random: Random): Layer {
   return [
@@ -120,14 +118,7 @@ function drawFarmer(random: Random): Layer {
     ),
     ["M52-8l1 9H30q6-5 13-9Z", "M-9-4l1 8H-34q8-5 15-8Z"].map((foot) => drawShape(foot, skin, 0.8)),
     drawStroke("M-22-104L-142-22", [4, 5], INK.sand, 0.8),
-    drawShape(
-      "M-146-28L-136-27-112 4-126 10Z",
-      createGradient([
-        [0, INK.slate],
-        [1, INK.mist],
-      ]),
-      0.9,
-    ),
+    drawShape("M-146-28L-136-27-112 4-126 10Z", createBokashi(INK.slate, INK.mist), 0.9),
     drawStroke("M-30-136L-52-108-72-76", [19, 16, 9], INK.blue, 0.9),
     drawShape("M-78-77q6-5 11 2l-1 9q-7 5-12-1Z", skin, 0.8),
     drawShape("M-60-160q-2 20 8 24l16-8v-20Z", skin, 0.8),
@@ -144,14 +135,7 @@ function drawFarmer(random: Random): Layer {
     ),
     drawGroup(
       { x: -46, y: -158, rotationDeg: -24 },
-      drawShape(
-        "M-46 4Q-20-12 0-26Q20-12 46 4Q0 14-46 4Z",
-        createGradient([
-          [0, INK.moon],
-          [1, INK.sand],
-        ]),
-        1,
-      ),
+      drawShape("M-46 4Q-20-12 0-26Q20-12 46 4Q0 14-46 4Z", createBokashi(INK.moon, INK.sand), 1),
       drawRepeated(11, (index) =>
         drawLine(`M0-26L${index * 8 - 40} ${9 - Math.abs(index - 5) * 0.8}`, 0.4, INK.rust),
       ),
@@ -166,14 +150,7 @@ function drawSeedling(transform: Transform): Layer {
     [false, true].map((isMirrored) =>
       drawGroup(
         { y: -23, isMirrored },
-        drawShape(
-          "M0 0C2-12 16-15 24-10C20 0 8 3 0 0Z",
-          createGradient([
-            [0, INK.paleGreen],
-            [1, INK.leaf],
-          ]),
-          0.6,
-        ),
+        drawShape("M0 0C2-12 16-15 24-10C20 0 8 3 0 0Z", createBokashi(INK.paleGreen, INK.leaf), 0.6),
         drawLine("M1-1L18-9", 0.5, INK.green),
       ),
     ),

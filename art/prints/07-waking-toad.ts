@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRadialGradient,
@@ -89,10 +90,7 @@ function drawClods(random: Random, path: string, count: number): Layer {
       { x, y: y + random(-9, 9), scale: random(0.4, 1.2), rotationDeg: random(-30, 30) },
       drawShape(
         "M-13 4L-10-6-1-10 10-6 14 3 5 9-6 9Z",
-        createGradient([
-          [0, mixInks(INK.brown, INK.rust, random())],
-          [1, INK.bark],
-        ]),
+        createBokashi(mixInks(INK.brown, INK.rust, random()), INK.bark),
         0.8,
       ),
     ),
@@ -165,10 +163,7 @@ function drawToad(random: Random): Layer {
     drawStroke("M401 186C372 200 330 198 296 210", [1, 2.6, 2, 0]),
     drawShape(
       "M315 158C320 142 342 140 350 158C344 172 322 172 315 158Z",
-      createGradient([
-        [0, INK.yellow],
-        [1, INK.orange],
-      ]),
+      createBokashi(INK.yellow, INK.orange),
       1.4,
     ),
     drawShape("M321 158Q333 149 345 158Q333 165 321 158Z", INK.black),
@@ -220,14 +215,7 @@ function drawViolet(transform: Transform): Layer {
     [-64, -28, 22, 60].map((rotationDeg) =>
       drawGroup(
         { rotationDeg },
-        drawShape(
-          "M-1 0V-18C-22-10-16-40 0-54C16-40 22-10 1-18V0Z",
-          createGradient([
-            [0, INK.leaf],
-            [1, INK.green],
-          ]),
-          0.7,
-        ),
+        drawShape("M-1 0V-18C-22-10-16-40 0-54C16-40 22-10 1-18V0Z", createBokashi(INK.leaf, INK.green), 0.7),
         drawLine("M0-18V-48M0-22l-9-7M0-22l9-7M0-32l-6-7M0-32l6-7", 0.5, INK.paleGreen),
       ),
     ),
@@ -275,10 +263,7 @@ export const picture: Picture = {
     ],
     drawShape(
       "M422 360L430 342 446 334 484 332 508 344 518 364 486 372 446 370Z",
-      createGradient([
-        [0, INK.gray],
-        [1, INK.slate],
-      ]),
+      createBokashi(INK.gray, INK.slate),
       0.9,
     ),
     drawLadybird({ x: 466, y: 328, scale: 1.05 }),

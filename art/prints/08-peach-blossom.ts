@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRectanglePath,
@@ -87,18 +88,7 @@ function drawBlossom(random: Random, transform: Transform): Layer {
 function drawBud(transform: Transform): Layer {
   return drawGroup(
     transform,
-    drawShape(
-      "M2 0C4-10 16-8 21 0C16 8 4 10 2 0Z",
-      createGradient(
-        [
-          [0, INK.rose],
-          [1, INK.pink],
-        ],
-        0,
-      ),
-      0.7,
-      INK.crimson,
-    ),
+    drawShape("M2 0C4-10 16-8 21 0C16 8 4 10 2 0Z", createBokashi(INK.rose, INK.pink, 0), 0.7, INK.crimson),
     drawShape("M0 0Q2-7 10-6L6-2 11 0 6 2 10 6Q2 7 0 0Z", TWIG_COLOR),
   );
 }
@@ -109,18 +99,7 @@ function drawLeafTuft(transform: Transform): Layer {
     [-26, 20, -2].map((rotationDeg) =>
       drawGroup(
         { rotationDeg },
-        drawShape(
-          "M0 0Q14-8 34-2Q16 6 0 0Z",
-          createGradient(
-            [
-              [0, INK.paleGreen],
-              [1, INK.leaf],
-            ],
-            0,
-          ),
-          0.6,
-          INK.pine,
-        ),
+        drawShape("M0 0Q14-8 34-2Q16 6 0 0Z", createBokashi(INK.paleGreen, INK.leaf, 0), 0.6, INK.pine),
         drawLine("M2 0L28-2", 0.4, INK.pine),
       ),
     ),

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   drawBand,
   drawCircle,
@@ -89,14 +90,7 @@ function drawRapeStalk(random: Random, transform: Transform): Layer {
     [130, 180, 226].map((y, index) =>
       drawGroup(
         { x: -2, y, isMirrored: index === 1, rotationDeg: index === 1 ? 34 : -34 },
-        drawShape(
-          leaf,
-          createGradient([
-            [0, INK.leaf],
-            [1, INK.green],
-          ]),
-          0.7,
-        ),
+        drawShape(leaf, createBokashi(INK.leaf, INK.green), 0.7),
         drawLine("M0 0Q40-10 86-6M20-4l14-12M38-6l14-9M22-4l14 9M42-6l14 8", 0.7, INK.paleGreen),
       ),
     ),

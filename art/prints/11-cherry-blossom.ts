@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   createRadialGradient,
   createRectanglePath,
@@ -165,18 +166,7 @@ function drawFlower(random: Random): Layer {
 
 function drawBud(): Layer {
   return [
-    drawShape(
-      "M0 0C2-9 15-8 20 0C15 8 2 9 0 0Z",
-      createGradient(
-        [
-          [0, INK.pink],
-          [1, INK.rose],
-        ],
-        0,
-      ),
-      0.5,
-      INK.crimson,
-    ),
+    drawShape("M0 0C2-9 15-8 20 0C15 8 2 9 0 0Z", createBokashi(INK.pink, INK.rose, 0), 0.5, INK.crimson),
     drawLine("M5 4Q12 2 17-3", 0.4, INK.crimson),
     drawShape("M-9-1.500L-1-3 6-6 3-1.5 8 0 3 1.5 6 6-1 3-9 1.500Z", mixInks(INK.crimson, INK.rust, 0.6)),
   ];

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRectanglePath,
@@ -81,13 +82,7 @@ function drawSwallow(): Layer {
     ),
     drawClipped(
       BODY,
-      drawShape(
-        "M-80 -20H-40V30H-80Z",
-        createGradient([
-          [0, INK.crimson],
-          [1, INK.vermilion],
-        ]),
-      ),
+      drawShape("M-80 -20H-40V30H-80Z", createBokashi(INK.crimson, INK.vermilion)),
       drawShape(
         "M-62 -22L-62 -6L-72 1Q-52 1 -44 7Q-40 14 -44 26L-33 28Q-33 10 -20 4Q20 -2 80 5V-25Z",
         createGradient([
@@ -121,13 +116,7 @@ function drawHouse(random: Random, transform: Transform): Layer {
 
 function drawHarbour(random: Random): Layer {
   return [
-    drawShape(
-      "M300 290Q380 262 420 268T510 240T610 250V290Z",
-      createGradient([
-        [0, INK.aqua],
-        [1, INK.mist],
-      ]),
-    ),
+    drawShape("M300 290Q380 262 420 268T510 240T610 250V290Z", createBokashi(INK.aqua, INK.mist)),
     drawBand(286, 400, [
       [0, INK.blue],
       [0.5, INK.paleBlue],

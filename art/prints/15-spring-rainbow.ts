@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRadialGradient,
@@ -67,13 +68,7 @@ function drawRainCloud(random: Random, edge: string, ink: string): Layer {
 
 function drawIsland(random: Random, ridge: string, ink: string): Layer {
   return [
-    drawShape(
-      `${ridge}Z`,
-      createGradient([
-        [0, ink],
-        [1, mixInks(ink, INK.paleGreen, 0.6)],
-      ]),
-    ),
+    drawShape(`${ridge}Z`, createBokashi(ink, mixInks(ink, INK.paleGreen, 0.6))),
     drawClipped(
       `${ridge}Z`,
       drawRepeated(4, (row) =>

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   drawBand,
   drawCircle,
@@ -35,15 +36,7 @@ const SHOOTS = [
 function drawBlade(y: number, length: number, side: number): Layer {
   const midrib = `M0 ${y}Q${side * length * 0.12} ${y - length * 0.55} ${side * length * 0.58} ${y - length * 0.85}`;
   return [
-    drawStroke(
-      midrib,
-      [3, 8, 7.5, 4, 0],
-      createGradient([
-        [0, INK.green],
-        [1, INK.leaf],
-      ]),
-      0.6,
-    ),
+    drawStroke(midrib, [3, 8, 7.5, 4, 0], createBokashi(INK.green, INK.leaf), 0.6),
     drawStroke(midrib, [1.2, 0.8, 0], INK.paleGreen),
   ];
 }
@@ -151,10 +144,7 @@ export const picture: Picture = {
     ]),
     drawShape(
       "M180 97Q260 66 330 76T470 52T620 62V97Z",
-      createGradient([
-        [0, mixInks(INK.lavender, INK.slate, 0.4)],
-        [1, INK.peach],
-      ]),
+      createBokashi(mixInks(INK.lavender, INK.slate, 0.4), INK.peach),
     ),
     drawBand(SHORE_Y, 400, [
       [0, INK.moon],

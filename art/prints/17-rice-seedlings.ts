@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createStrokeOutline,
@@ -131,22 +132,8 @@ export const picture: Picture = {
       [0.55, INK.moon],
       [1, INK.peach],
     ]),
-    drawShape(
-      "M400 89Q450 62 490 70T610 50V89Z",
-      createGradient([
-        [0, INK.slate],
-        [1, INK.lavender],
-      ]),
-    ),
-    drawCircle(
-      176,
-      HORIZON_Y - 6,
-      27,
-      createGradient([
-        [0, INK.vermilion],
-        [1, INK.orange],
-      ]),
-    ),
+    drawShape("M400 89Q450 62 490 70T610 50V89Z", createBokashi(INK.slate, INK.lavender)),
+    drawCircle(176, HORIZON_Y - 6, 27, createBokashi(INK.vermilion, INK.orange)),
     drawBand(HORIZON_Y, 220, [
       [0, INK.blue],
       [0.3, INK.paleBlue],

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRadialGradient,
@@ -137,10 +138,7 @@ function drawBlade(midrib: string, width: number, ink: string): Layer {
     drawStroke(
       midrib,
       [width * 0.8, width, width, width * 0.7, 0],
-      createGradient([
-        [0, mixInks(ink, INK.teal, 0.4)],
-        [1, ink],
-      ]),
+      createBokashi(mixInks(ink, INK.teal, 0.4), ink),
       0.9,
     ),
     [0.25, 0.5, 0.75].map((ratio) =>
@@ -179,13 +177,7 @@ export const picture: Picture = {
     ["M390 104q110 -8 220 0", "M450 116q80 -4 170 2", "M130 62q100 -8 220 0"].map((cloud) =>
       drawStroke(cloud, [0, 7, 4, 0], mixInks(INK.blue, INK.lavender, 0.35)),
     ),
-    drawShape(
-      "M0 150Q70 120 140 156T300 176T450 172T600 160V202H0Z",
-      createGradient([
-        [0, INK.indigo],
-        [1, INK.slate],
-      ]),
-    ),
+    drawShape("M0 150Q70 120 140 156T300 176T450 172T600 160V202H0Z", createBokashi(INK.indigo, INK.slate)),
     drawBand(200, 400, [
       [0, INK.pink],
       [0.35, mixInks(INK.paleBlue, INK.blue, 0.4)],

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   drawBand,
   drawCircle,
@@ -87,10 +88,7 @@ function drawClover(x: number, y: number, rootX: number, rotationDeg: number): L
           { rotationDeg: leaflet * 120 },
           drawShape(
             "M0 0C-16 -8 -16 -28 -3 -27L0 -25L3 -27C16 -28 16 -8 0 0Z",
-            createGradient([
-              [0, INK.green],
-              [1, INK.leaf],
-            ]),
+            createBokashi(INK.green, INK.leaf),
             0.7,
           ),
           drawStroke("M-9 -11L0 -17L9 -11", [0.5, 2.6, 0.5], INK.mist),
@@ -131,14 +129,7 @@ function drawDandelion(random: Random): Layer {
     [-46, -24, 46, 16].map((rotationDeg) =>
       drawGroup(
         { x: 388, y: 224, rotationDeg, scale: 1.05 },
-        drawShape(
-          leaf,
-          createGradient([
-            [0, INK.green],
-            [1, INK.leaf],
-          ]),
-          0.7,
-        ),
+        drawShape(leaf, createBokashi(INK.green, INK.leaf), 0.7),
         drawStroke("M0 0V-112", [3, 0.4], INK.paleGreen),
       ),
     ),

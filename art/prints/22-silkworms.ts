@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRectanglePath,
@@ -40,14 +41,7 @@ function drawLeaf(transform: Transform, ink: string): Layer {
   const veinInk = mixInks(ink, INK.moon, 0.5);
   return drawGroup(
     transform,
-    drawShape(
-      outline,
-      createGradient([
-        [0, mixInks(ink, INK.pine, 0.45)],
-        [1, ink],
-      ]),
-      0.9,
-    ),
+    drawShape(outline, createBokashi(mixInks(ink, INK.pine, 0.45), ink), 0.9),
     drawClipped(
       outline,
       [false, true].map((isMirrored) =>

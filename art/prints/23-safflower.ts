@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   createStrokeOutline,
   drawBand,
@@ -27,14 +28,7 @@ function drawSpinyLeaf(transform: Transform, ink: string): Layer {
   );
   return drawGroup(
     transform,
-    drawShape(
-      `M${spines.join("L")}Z`,
-      createGradient([
-        [0, mixInks(ink, INK.pine, 0.5)],
-        [1, ink],
-      ]),
-      0.7,
-    ),
+    drawShape(`M${spines.join("L")}Z`, createBokashi(mixInks(ink, INK.pine, 0.5), ink), 0.7),
     drawStroke("M0 0V-68", [1.8, 0.2], INK.paleGreen),
     [10, 22, 34].map((y) => drawLine(`M-9 ${-y - 14}L0 ${-y}L9 ${-y - 14}`, 0.45, INK.paleGreen)),
   );
@@ -73,14 +67,7 @@ function drawFlowerHead(random: Random, redness: number): Layer {
         const offset = column - (count - 1) / 2;
         return drawGroup(
           { x: offset * (6 + row * 1.6), y: row * 10 - 5, rotationDeg: offset * (row * 12 - 8) },
-          drawShape(
-            "M-5 0Q-7 -9 0 -19Q7 -9 5 0",
-            createGradient([
-              [0, INK.green],
-              [1, INK.paleGreen],
-            ]),
-            0.5,
-          ),
+          drawShape("M-5 0Q-7 -9 0 -19Q7 -9 5 0", createBokashi(INK.green, INK.paleGreen), 0.5),
         );
       }),
     ),

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   createStrokeOutline,
   drawBand,
@@ -75,10 +76,7 @@ function drawStalk(random: Random, stem: string, scale: number): Layer {
         `M${node.x} ${node.y + 10}q${random(10, 40)} ${-random(30, 70)} ${random(46, 100)} ${random(-50, 40)}`,
         [2, 9, 6, 0],
       ),
-      createGradient([
-        [0, INK.moon],
-        [1, INK.ochre],
-      ]),
+      createBokashi(INK.moon, INK.ochre),
       0.6,
       INK.brown,
     ),
@@ -117,13 +115,7 @@ function drawField(random: Random): Layer {
 
 function drawIsland(random: Random, ridge: string, ink: string): Layer {
   return [
-    drawShape(
-      `${ridge}Z`,
-      createGradient([
-        [0, ink],
-        [1, mixInks(ink, INK.aqua, 0.5)],
-      ]),
-    ),
+    drawShape(`${ridge}Z`, createBokashi(ink, mixInks(ink, INK.aqua, 0.5))),
     drawClipped(
       `${ridge}Z`,
       samplePath(ridge, 14).map(({ x, y }) =>

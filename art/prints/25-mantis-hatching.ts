@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   createStrokeOutline,
   drawBand,
@@ -74,10 +75,7 @@ function drawHead(ink: string): Layer {
         { isMirrored },
         drawShape(
           "M10 -10C18 -18 26 -10 20 -2Q16 4 12 4Q8 -2 10 -10Z",
-          createGradient([
-            [0, INK.paleGreen],
-            [1, INK.green],
-          ]),
+          createBokashi(INK.paleGreen, INK.green),
           0.7,
         ),
         drawCircle(16, -6, 0.8, INK.bark),
@@ -115,14 +113,7 @@ function drawNymph(transform: Transform, ink: string): Layer {
     ),
     drawForeleg({ x: -34, y: -66, rotationDeg: 24, scale: 0.92 }, shade),
     drawLine("M112 -54l-4 -11M112 -54l7 -9", 1.2, INK.brown),
-    drawShape(
-      outline,
-      createGradient([
-        [0, mixInks(ink, INK.moon, 0.4)],
-        [1, shade],
-      ]),
-      0.8,
-    ),
+    drawShape(outline, createBokashi(mixInks(ink, INK.moon, 0.4), shade), 0.8),
     drawClipped(
       outline,
       samplePath(abdomen, 11).map(({ x, y, angleDeg }) =>
@@ -133,14 +124,7 @@ function drawNymph(transform: Transform, ink: string): Layer {
         ),
       ),
     ),
-    drawShape(
-      "M-4 -10Q14 -10 38 -5Q42 2 37 8Q12 12 -2 0Z",
-      createGradient([
-        [0, shade],
-        [1, ink],
-      ]),
-      0.8,
-    ),
+    drawShape("M-4 -10Q14 -10 38 -5Q42 2 37 8Q12 12 -2 0Z", createBokashi(shade, ink), 0.8),
     drawLine("M18 -8q3 9 -1 17", 0.6),
     drawStroke("M2 -4Q-18 -40 -42 -84", [11, 8, 8, 13, 7], ink, 0.8),
     drawStroke("M3 -8Q-16 -42 -36 -76", [0, 1.6, 0], INK.rust),
@@ -258,15 +242,7 @@ export const picture: Picture = {
     drawEggCase(random),
     drawNymph({ x: 208, y: 68, scale: 0.25, rotationDeg: -14, isMirrored: true }, INK.ochre),
     drawNymph({ x: 40, y: 102, scale: 0.25, rotationDeg: -28 }, INK.ochre),
-    drawStroke(
-      BLADE,
-      [44, 56, 54, 34],
-      createGradient([
-        [0, INK.green],
-        [1, INK.pine],
-      ]),
-      0.9,
-    ),
+    drawStroke(BLADE, [44, 56, 54, 34], createBokashi(INK.green, INK.pine), 0.9),
     [-16, -8, 8, 16].map((y) => drawGroup({ y }, drawLine(BLADE, 0.5, INK.leaf))),
     drawStroke(BLADE, [3.4, 1.6], INK.paleGreen),
     [

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRadialGradient,
@@ -98,10 +99,7 @@ function drawFirefly(transform: Transform, openDeg: number): Layer {
     drawShape(createEllipsePath(0, -41, 8, 6), INK.black, 0.6, INK.gray),
     drawShape(
       "M-15 -21Q-16 -40 0 -41Q16 -40 15 -21Q0 -24 -15 -21Z",
-      createGradient([
-        [0, INK.rose],
-        [1, INK.vermilion],
-      ]),
+      createBokashi(INK.rose, INK.vermilion),
       0.7,
     ),
     drawShape("M-1.4 -40h2.8v6l4 3l-4 3v5h-2.8v-5l-4 -3l4 -3Z", INK.black),

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   createRadialGradient,
   drawBand,
@@ -144,13 +145,7 @@ function drawBough(random: Random): Layer {
 
 function drawFishingVillage(random: Random): Layer {
   return [
-    drawShape(
-      "M-10 322C40 262 90 256 150 290S250 310 320 326Z",
-      createGradient([
-        [0, INK.slate],
-        [1, INK.mist],
-      ]),
-    ),
+    drawShape("M-10 322C40 262 90 256 150 290S250 310 320 326Z", createBokashi(INK.slate, INK.mist)),
     drawBand(322, 400, [
       [0, INK.mist],
       [1, mixInks(INK.blue, INK.slate, 0.5)],

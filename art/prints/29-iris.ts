@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   drawBand,
   drawBlurred,
@@ -54,10 +55,7 @@ function drawFall(outline: string, veinEnds: string, signal: string, ink: string
 }
 
 function drawFlower(ink: string): Layer {
-  const standardFill = createGradient([
-    [0, ink],
-    [1, mixInks(ink, INK.lavender, 0.9)],
-  ]);
+  const standardFill = createBokashi(ink, mixInks(ink, INK.lavender, 0.9));
   return [
     drawStroke("M0 4Q-3 60 0 112", [8, 17, 6], INK.leaf, 0.7),
     [-36, 34, -2].map((rotationDeg) =>
@@ -85,14 +83,7 @@ function drawBud(transform: Transform): Layer {
   return drawGroup(
     transform,
     drawStroke("M0 20V300", [5, 6], INK.leaf, 0.7),
-    drawShape(
-      "M0 0C-14 -16 -8 -44 1 -64C10 -42 13 -16 0 0Z",
-      createGradient([
-        [0, PURPLE],
-        [1, INK.lavender],
-      ]),
-      0.7,
-    ),
+    drawShape("M0 0C-14 -16 -8 -44 1 -64C10 -42 13 -16 0 0Z", createBokashi(PURPLE, INK.lavender), 0.7),
     drawLine("M-7 -16Q6 -28 4 -52M-7 -30Q0 -38 2 -56", 0.5, INK.night),
     drawStroke("M0 34Q-8 4 -10 -22", [5, 11, 0], INK.leaf, 0.6),
     drawStroke("M0 34Q7 8 9 -12", [5, 10, 0], INK.green, 0.6),
@@ -101,15 +92,7 @@ function drawBud(transform: Transform): Layer {
 
 function drawSwordLeaf(midrib: string, ink: string): Layer {
   return [
-    drawStroke(
-      midrib,
-      [12, 15, 14, 10, 0],
-      createGradient([
-        [0, ink],
-        [1, mixInks(ink, INK.pine, 0.6)],
-      ]),
-      0.7,
-    ),
+    drawStroke(midrib, [12, 15, 14, 10, 0], createBokashi(ink, mixInks(ink, INK.pine, 0.6)), 0.7),
     drawStroke(midrib, [1.2, 0.8, 0], INK.paleGreen),
   ];
 }
@@ -143,15 +126,7 @@ function drawPlankBridge(): Layer {
           .filter((post) => post.index % 2 === 1)
           .map(({ x, y }) => drawLine(`M${x} ${y}v${width * 1.3}`, 3 + index, INK.bark)),
         drawGroup({ y: 3 + index }, drawStroke(span, [width, width + 4], INK.brown, 0.7)),
-        drawStroke(
-          span,
-          [width, width + 4],
-          createGradient([
-            [0, INK.sand],
-            [1, mixInks(INK.sand, INK.rust, 0.4)],
-          ]),
-          0.7,
-        ),
+        drawStroke(span, [width, width + 4], createBokashi(INK.sand, mixInks(INK.sand, INK.rust, 0.4)), 0.7),
         drawStroke(span, [width / 3, width / 3 + 1], "none", 0.5),
       ];
     },

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRadialGradient,
@@ -120,15 +121,7 @@ function drawBell(): Layer {
     drawLine("M0-56L6 52", 0.8, INK.rust),
     drawGoldfish({ x: -6, y: -6, rotationDeg: -14, scale: 1.1 }),
     drawGoldfish({ x: 24, y: 18, scale: 0.5, isMirrored: true }),
-    drawShape(
-      createEllipsePath(0, 47, 40, 8),
-      createGradient([
-        [0, INK.aqua],
-        [1, INK.white],
-      ]),
-      1,
-      INK.indigo,
-    ),
+    drawShape(createEllipsePath(0, 47, 40, 8), createBokashi(INK.aqua, INK.white), 1, INK.indigo),
     drawStroke("M6 42L14 68", [4, 4.5], INK.white, 0.8),
     drawStroke("M20-44Q46-34 51-8", [0, 5, 0], INK.white),
     drawCircle(0, -58, 3.5, INK.crimson),

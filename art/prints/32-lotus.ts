@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRadialGradient,
@@ -182,10 +183,7 @@ export const picture: Picture = {
     drawLeaf(random, { x: 96, y: 388, rotationDeg: 8, scaleY: 0.48 }, INK.leaf),
     drawShape(
       "M448 350C446 338 468 336 472 346S452 360 448 350Z",
-      createGradient([
-        [0, INK.white],
-        [1, INK.aqua],
-      ]),
+      createBokashi(INK.white, INK.aqua),
       0.6,
       INK.pine,
     ),

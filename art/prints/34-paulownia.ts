@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRectanglePath,
@@ -190,15 +191,7 @@ export const picture: Picture = {
       drawStroke(petiole, [5, 3], INK.leaf, 0.7),
     ),
     BRANCHES.map((branch, index) => [
-      drawStroke(
-        branch,
-        index ? [13, 7] : [32, 18, 7],
-        createGradient([
-          [0, INK.brown],
-          [1, INK.bark],
-        ]),
-        1.1,
-      ),
+      drawStroke(branch, index ? [13, 7] : [32, 18, 7], createBokashi(INK.brown, INK.bark), 1.1),
       samplePath(branch, 26).map(({ x, y }) =>
         drawCircle(x + random(-2, 2), y + random(-2, 2), 0.8, INK.sand),
       ),

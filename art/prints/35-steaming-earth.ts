@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRadialGradient,
@@ -130,14 +131,7 @@ function drawBucket(random: Random): Layer {
     [false, true].map((isMirrored) =>
       drawGroup({ isMirrored }, drawShape("M-72 4L-79-106-64-110-59 10Z", woodFill, 1.1)),
     ),
-    drawShape(
-      "M-90-92Q0-104 90-92V-79Q0-90-90-79Z",
-      createGradient([
-        [0, INK.moon],
-        [1, INK.ochre],
-      ]),
-      1.1,
-    ),
+    drawShape("M-90-92Q0-104 90-92V-79Q0-90-90-79Z", createBokashi(INK.moon, INK.ochre), 1.1),
   ];
 }
 
@@ -278,10 +272,7 @@ export const picture: Picture = {
         drawShape("M-72 0V9L-52 23-8 28 44 23 70 7 72-4Z", INK.black),
         drawShape(
           "M-72 0Q-68-12-46-16L-14-17Q16-24 44-19L72-4Q62 8 42 14L-8 19Q-34 16-52 13Z",
-          createGradient([
-            [0, INK.gray],
-            [1, INK.slate],
-          ]),
+          createBokashi(INK.gray, INK.slate),
           0.9,
         ),
         drawSpecks(random, { top: -12, bottom: 10, left: -54, right: 54 }, 60, 0.8, INK.mist),

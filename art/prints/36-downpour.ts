@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createSplinePath,
@@ -59,10 +60,7 @@ function drawUmbrella(transform: Transform, color: string): Layer {
     transform,
     drawShape(
       `M${ribTips.map(({ x, y }) => `${x} ${y}`).join("L")}Z`,
-      createGradient([
-        [0, mixInks(color, INK.moon, 0.25)],
-        [1, mixInks(color, INK.black, 0.25)],
-      ]),
+      createBokashi(mixInks(color, INK.moon, 0.25), mixInks(color, INK.black, 0.25)),
       1.1,
     ),
     drawShape(createEllipsePath(0, -8, 56, 35), INK.moon),
@@ -193,14 +191,7 @@ export const picture: Picture = {
         ),
       ),
     drawGroup({ y: 7 }, drawLine(NEAR_EDGE, 14, INK.bark)),
-    drawShape(
-      DECK,
-      createGradient([
-        [0, INK.sand],
-        [1, INK.brown],
-      ]),
-      1,
-    ),
+    drawShape(DECK, createBokashi(INK.sand, INK.brown), 1),
     drawClipped(
       DECK,
       samplePath(FAR_EDGE, 44).map(({ x, y }) => drawLine(`M${x - 110} ${y - 70}l330 210`, 0.5, INK.brown)),

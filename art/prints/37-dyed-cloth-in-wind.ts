@@ -1,5 +1,5 @@
 import {
-  createGradient,
+  createBokashi,
   createRadialGradient,
   createRectanglePath,
   createStrokeOutline,
@@ -122,14 +122,7 @@ function drawHouse(transform: Transform): Layer {
     drawShape(createRectanglePath(-58, 30, 116, 70), INK.bark),
     drawShape(createRectanglePath(-24, 40, 54, 22), INK.yellow),
     drawRepeated(8, (index) => drawLine(`M${index * 7 - 21} 40v22`, 1, INK.bark)),
-    drawShape(
-      roof,
-      createGradient([
-        [0, INK.gray],
-        [1, INK.indigo],
-      ]),
-      1,
-    ),
+    drawShape(roof, createBokashi(INK.gray, INK.indigo), 1),
     drawRepeated(17, (index) => drawLine(`M${index * 6.2 - 50} 1L${index * 8.4 - 67} 31`, 1, INK.night)),
     drawLine("M-54-4l2 4H52l2-4", 4, INK.night),
   );
@@ -166,13 +159,7 @@ export const picture: Picture = {
       [1, INK.peach],
     ]),
     drawShape("M520 34a17 17 0 1 1-15 28a16 16 0 0 0 15-28Z", INK.moon),
-    drawShape(
-      "M380 322Q440 290 480 298T560 282L610 290V322Z",
-      createGradient([
-        [0, INK.slate],
-        [1, INK.lavender],
-      ]),
-    ),
+    drawShape("M380 322Q440 290 480 298T560 282L610 290V322Z", createBokashi(INK.slate, INK.lavender)),
     drawBand(320, 400, [
       [0, INK.paleBlue],
       [1, INK.blue],

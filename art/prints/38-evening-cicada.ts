@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   drawBand,
@@ -90,14 +91,7 @@ function drawCicada(): Layer {
       drawLine("M10-76l9-10", 0.9, INK.sand),
       drawGroup(
         { x: 24, y: -67, rotationDeg: -25 },
-        drawShape(
-          createEllipsePath(0, 0, 5.5, 7),
-          createGradient([
-            [0, INK.paleGreen],
-            [1, INK.brown],
-          ]),
-          0.9,
-        ),
+        drawShape(createEllipsePath(0, 0, 5.5, 7), createBokashi(INK.paleGreen, INK.brown), 0.9),
       ),
       drawCircle(3, -68, 1.1, INK.vermilion),
     ),
@@ -161,15 +155,7 @@ export const picture: Picture = {
       [0.62, INK.peach],
       [1, INK.orange],
     ]),
-    drawCircle(
-      160,
-      226,
-      40,
-      createGradient([
-        [0, INK.white],
-        [1, INK.moon],
-      ]),
-    ),
+    drawCircle(160, 226, 40, createBokashi(INK.white, INK.moon)),
     ["M40 204Q110 196 186 202", "M150 170Q220 162 300 168"].map((cloud) =>
       drawStroke(cloud, [0, 7, 4, 0], mixInks(INK.rust, INK.peach, 0.4)),
     ),

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   drawBand,
   drawCircle,
@@ -92,15 +93,7 @@ function drawOpenBoll(random: Random, transform: Transform): Layer {
     drawRepeated(5, (index) =>
       drawGroup(
         { rotationDeg: index * 72 + 36, scale: 0.95 },
-        drawShape(
-          carpel,
-          createGradient([
-            [0, INK.bark],
-            [1, INK.ochre],
-          ]),
-          0.6,
-          INK.brown,
-        ),
+        drawShape(carpel, createBokashi(INK.bark, INK.ochre), 0.6, INK.brown),
       ),
     ),
   );
@@ -116,14 +109,7 @@ function drawSideBoll(random: Random, transform: Transform): Layer {
     [-96, 96, -36, 38].map((rotationDeg) =>
       drawGroup(
         { y: 6, rotationDeg },
-        drawShape(
-          "M0 3C-14-10-11-30 0-52C8-30 14-10 0 3Z",
-          createGradient([
-            [0, INK.bark],
-            [1, INK.rust],
-          ]),
-          0.8,
-        ),
+        drawShape("M0 3C-14-10-11-30 0-52C8-30 14-10 0 3Z", createBokashi(INK.bark, INK.rust), 0.8),
         drawLine("M0 0V-40", 0.7, INK.ochre),
       ),
     ),
@@ -133,17 +119,7 @@ function drawSideBoll(random: Random, transform: Transform): Layer {
 function drawClosedBoll(transform: Transform): Layer {
   return drawGroup(
     transform,
-    drawShape(
-      "M0 0C-26-4-26-36 0-52C26-36 26-4 0 0Z",
-      createGradient(
-        [
-          [0, INK.paleGreen],
-          [1, INK.leaf],
-        ],
-        0,
-      ),
-      0.9,
-    ),
+    drawShape("M0 0C-26-4-26-36 0-52C26-36 26-4 0 0Z", createBokashi(INK.paleGreen, INK.leaf, 0), 0.9),
     drawStroke("M0-51Q-8-30-2-4", [0, 4, 0], INK.white),
     drawShape(
       "M0 4Q-26 2-30-26L-21-18-21-32-13-17-9-27-3-10 6-26 11-15 20-31 21-17 30-24Q26 2 0 4Z",
@@ -174,13 +150,7 @@ export const picture: Picture = {
         drawStroke("M0 2v12", [2, 0], INK.ochre),
       ),
     ),
-    drawShape(
-      "M-10 262Q300 256 610 284V410H-10Z",
-      createGradient([
-        [0, INK.pine],
-        [1, INK.night],
-      ]),
-    ),
+    drawShape("M-10 262Q300 256 610 284V410H-10Z", createBokashi(INK.pine, INK.night)),
     drawRepeated(7, (row) =>
       samplePath(
         `M-10 ${268 + row * row * 2.6}Q300 ${262 + row * row * 3} 610 ${290 + row * row * 3}`,

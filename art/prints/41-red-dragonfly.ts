@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createSplinePath,
@@ -83,27 +84,13 @@ function drawDragonfly(): Layer {
       0.9,
     ),
     drawRepeated(9, (index) => drawLine(`M-4.5 ${25 + index * 12}q4.5 2 9 0`, 0.7, INK.bark)),
-    drawShape(
-      "M-6-21C-14-14-12 8-7 19H7C12 8 14-14 6-21Z",
-      createGradient([
-        [0, INK.brown],
-        [1, INK.vermilion],
-      ]),
-      0.9,
-    ),
+    drawShape("M-6-21C-14-14-12 8-7 19H7C12 8 14-14 6-21Z", createBokashi(INK.brown, INK.vermilion), 0.9),
     drawLine("M0-20V-8M-7-6Q0-10 7-6M-6 4Q0 0 6 4M-6 12h12", 0.8, INK.bark),
     drawShape(createEllipsePath(0, -35, 6, 4), INK.ochre, 0.7),
     [false, true].map((isMirrored) =>
       drawGroup(
         { isMirrored },
-        drawShape(
-          "M0-30C4-38 14-34 13-26C12-19 3-20 0-25Z",
-          createGradient([
-            [0, INK.rust],
-            [1, INK.crimson],
-          ]),
-          0.8,
-        ),
+        drawShape("M0-30C4-38 14-34 13-26C12-19 3-20 0-25Z", createBokashi(INK.rust, INK.crimson), 0.8),
       ),
     ),
   ];
@@ -141,13 +128,7 @@ function drawFenceStake(x: number, top: number, width: number, lean: number): La
     drawStroke(
       path,
       [width, width * 1.15],
-      createGradient(
-        [
-          [0, INK.sand],
-          [1, mixInks(INK.brown, INK.gray, 0.4)],
-        ],
-        0,
-      ),
+      createBokashi(INK.sand, mixInks(INK.brown, INK.gray, 0.4), 0),
       0.9,
     ),
     samplePath(path, Math.ceil((410 - top) / 70) + 1).map(({ x: nodeX, y }) =>

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   drawBand,
   drawCircle,
@@ -130,13 +131,7 @@ export const picture: Picture = {
     ["M420 120Q510 100 620 104", "M460 138Q540 126 620 130"].map((cloud) =>
       drawStroke(cloud, [0, 5, 7, 2], INK.paleBlue),
     ),
-    drawShape(
-      "M430 264Q470 234 510 240T570 220L610 226V264Z",
-      createGradient([
-        [0, INK.green],
-        [1, INK.aqua],
-      ]),
-    ),
+    drawShape("M430 264Q470 234 510 240T570 220L610 226V264Z", createBokashi(INK.green, INK.aqua)),
     drawBand(262, 304, [
       [0, INK.indigo],
       [1, INK.teal],

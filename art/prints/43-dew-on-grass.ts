@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   drawBand,
   drawCircle,
@@ -82,14 +83,7 @@ function drawBlade(random: Random, path: string, width: number, dewdrops: Dewdro
 function drawDayflowerLeaf(transform: Transform): Layer {
   return drawGroup(
     transform,
-    drawShape(
-      "M0 0C14-22 60-20 104 0C60 18 14 18 0 0Z",
-      createGradient([
-        [0, INK.leaf],
-        [1, INK.green],
-      ]),
-      0.9,
-    ),
+    drawShape("M0 0C14-22 60-20 104 0C60 18 14 18 0 0Z", createBokashi(INK.leaf, INK.green), 0.9),
     [-14, -7, 0, 7, 14].map((bulge) => drawLine(`M2 0Q36 ${bulge * 1.5} 100 0`, 0.5, INK.paleGreen)),
     drawDewdrop(52, -5, 7),
   );

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   createStrokeOutline,
   drawBand,
@@ -179,10 +180,7 @@ export const picture: Picture = {
     drawRipples(random, { top: 302, bottom: 380, left: 240 }, 24, INK.mist),
     drawShape(
       "M-10 318C140 316 300 350 420 372S560 384 610 394V410H-10Z",
-      createGradient([
-        [0, INK.green],
-        [1, INK.pine],
-      ]),
+      createBokashi(INK.green, INK.pine),
     ),
     samplePath("M-10 324C140 322 300 356 420 378S560 390 610 400", 130).map(({ x, y }) =>
       drawStroke(

@@ -1,5 +1,5 @@
 import {
-  type Area,
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRadialGradient,
@@ -16,6 +16,7 @@ import {
   INK,
   mixInks,
   samplePath,
+  type Area,
   type Layer,
   type Picture,
   type Point,
@@ -65,34 +66,17 @@ function drawToad(random: Random): Layer {
     drawLine(TOAD_BODY, 1.4),
     drawShape("M-46-38C-34-46-10-40-4-28C-14-20-38-26-46-38Z", TOAD_SKIN, 0.9),
     drawShape(createEllipsePath(-46, -20, 5, 6.5), INK.brown, 0.7),
-    drawShape(
-      "M-82-34C-80-52-58-52-54-34Q-68-22-82-34Z",
-      createGradient([
-        [0, INK.brown],
-        [1, INK.ochre],
-      ]),
-      0.8,
-    ),
+    drawShape("M-82-34C-80-52-58-52-54-34Q-68-22-82-34Z", createBokashi(INK.brown, INK.ochre), 0.8),
     drawStroke("M-83-35Q-68-30-53-36", [0.6, 3, 0.6]),
     drawStroke("M-111-8Q-80-2-48-6", [0.8, 2, 0.4]),
     drawCircle(-102, -21, 1.3, INK.black),
     ["l-26 2", "l-22 8", "l-12 11"].map((toe) => drawStroke(`M-38 52${toe}`, [7, 4, 3], INK.ochre, 0.9)),
     drawShape(
       "M-32 4C-14-2 2 18 0 34Q-12 52-40 57L-43 47Q-28 42-21 32Q-32 22-32 4",
-      createGradient([
-        [0, TOAD_SKIN],
-        [1, INK.ochre],
-      ]),
+      createBokashi(TOAD_SKIN, INK.ochre),
       1.1,
     ),
-    drawShape(
-      TOAD_THIGH,
-      createGradient([
-        [0, TOAD_SKIN],
-        [1, INK.ochre],
-      ]),
-      1.2,
-    ),
+    drawShape(TOAD_THIGH, createBokashi(TOAD_SKIN, INK.ochre), 1.2),
     drawClipped(
       TOAD_THIGH,
       [40, 62, 84].map((x) => drawStroke(`M${x} 0q-8 16 2 34`, [0, 9, 0], INK.brown)),
@@ -164,15 +148,7 @@ function drawGrub(): Layer {
     drawShape(createEllipsePath(0, 0, 40, 35), INK.black, 2, INK.bark),
     drawLine("M8-10l-2 9 4 3M2-12l-3 9 3 4M-4-12l-2 9 2 4", 1.2, INK.ochre),
     drawCircle(12, 20, 7.6, INK.sand, 0.7),
-    drawStroke(
-      body,
-      [13, 17, 18, 16],
-      createGradient([
-        [0, INK.white],
-        [1, INK.sand],
-      ]),
-      0.7,
-    ),
+    drawStroke(body, [13, 17, 18, 16], createBokashi(INK.white, INK.sand), 0.7),
     samplePath(body, 13)
       .slice(1, -1)
       .map(({ x, y, angleDeg }) =>

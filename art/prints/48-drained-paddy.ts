@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   drawBand,
@@ -35,10 +36,7 @@ function drawCoast(random: Random): Layer {
     ]),
     drawShape(
       "M380 131C420 122 440 104 474 108S520 84 556 90L610 76V131Z",
-      createGradient([
-        [0, mixInks(INK.blue, INK.lavender, 0.5)],
-        [1, INK.mist],
-      ]),
+      createBokashi(mixInks(INK.blue, INK.lavender, 0.5), INK.mist),
     ),
     drawBand(130, 215, [
       [0, INK.indigo],

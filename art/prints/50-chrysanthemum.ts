@@ -1,5 +1,5 @@
 import {
-  createGradient,
+  createBokashi,
   createStrokeOutline,
   drawBand,
   drawCircle,
@@ -128,17 +128,7 @@ function drawLeafyStem(random: Random, stem: string, leafCount: number): Layer {
             scale: random(0.85, 1.1),
             scaleY: random(0.75, 1),
           },
-          drawShape(
-            LEAF,
-            createGradient(
-              [
-                [0, INK.leaf],
-                [1, mixInks(INK.pine, INK.green, random())],
-              ],
-              0,
-            ),
-            0.9,
-          ),
+          drawShape(LEAF, createBokashi(INK.leaf, mixInks(INK.pine, INK.green, random()), 0), 0.9),
           drawLine(
             "M0 0H90M16 0Q26 -8 31 -25M16 0Q26 8 31 25M38 0Q54 -8 63 -22M38 0Q54 8 62 22M62 0L78 -8M62 0L78 8",
             0.8,

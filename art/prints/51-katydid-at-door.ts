@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRectanglePath,
@@ -76,17 +77,7 @@ function drawShoji(random: Random): Layer {
       drawShape(createRectanglePath(-5, 26 + index * 68, 400, 5), INK.rust, 0.6, INK.brown),
     ),
     drawShape(createRectanglePath(-5, 288, 400, 24), WOOD, 1),
-    drawShape(
-      createRectanglePath(392, -5, 24, 317),
-      createGradient(
-        [
-          [0, INK.rust],
-          [1, INK.bark],
-        ],
-        0,
-      ),
-      1,
-    ),
+    drawShape(createRectanglePath(392, -5, 24, 317), createBokashi(INK.rust, INK.bark, 0), 1),
     drawShape(createEllipsePath(404, 62, 5, 19), INK.bark, 1.4, INK.ochre),
   ];
 }
@@ -164,14 +155,7 @@ function drawKatydid(): Layer {
     ),
     drawStroke("M28 -87Q54 -80 88 -84", [8, 8, 3], WOOD),
     drawLine("M56 -80q-2 16 4 28M88 -46l15 -3M92 -38l8 -3M92 -35l3 9l6 2M99 -35l7 6l1 6", 1, INK.pine),
-    drawShape(
-      createEllipsePath(91, -72, 4, 5.4),
-      createGradient([
-        [0, INK.rust],
-        [1, INK.bark],
-      ]),
-      0.7,
-    ),
+    drawShape(createEllipsePath(91, -72, 4, 5.4), createBokashi(INK.rust, INK.bark), 0.7),
     drawStroke("M98 -74C130 -130 180 -160 226 -146", [2.2, 1.3, 0.4], INK.ochre),
     drawLeg("M66 -44L98 -22", [8, 8, 5], "M98 -22L112 2", "M114 3h14", legColor),
     drawLeg("M42 -38L20 -62", [9, 8, 6], "M20 -62L26 3", "M24 4h-14", legColor),

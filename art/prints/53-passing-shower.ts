@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRectanglePath,
@@ -37,26 +38,14 @@ function drawHarbor(random: Random): Layer {
       12,
       drawShape(
         "M-40 -40H640V30C520 40 480 80 410 76C330 110 120 110 -40 140Z",
-        createGradient([
-          [0, INK.indigo],
-          [1, INK.slate],
-        ]),
+        createBokashi(INK.indigo, INK.slate),
       ),
     ),
     drawShape(
       "M-10 192V140C40 120 70 150 120 146S220 170 280 168S340 186 380 192Z",
-      createGradient([
-        [0, INK.slate],
-        [1, INK.mist],
-      ]),
+      createBokashi(INK.slate, INK.mist),
     ),
-    drawShape(
-      "M490 192C520 184 530 160 560 164S590 150 610 152V192Z",
-      createGradient([
-        [0, INK.rust],
-        [1, INK.sand],
-      ]),
-    ),
+    drawShape("M490 192C520 184 530 160 560 164S590 150 610 152V192Z", createBokashi(INK.rust, INK.sand)),
     drawBand(190, 340, [
       [0, INK.moon],
       [0.25, mixInks(INK.aqua, INK.gray, 0.4)],
@@ -102,13 +91,7 @@ function drawQuay(random: Random): Layer {
 }
 
 function drawHarborLantern(): Layer {
-  const stoneFill = createGradient(
-    [
-      [0, INK.slate],
-      [1, INK.gray],
-    ],
-    0,
-  );
+  const stoneFill = createBokashi(INK.slate, INK.gray, 0);
   return drawGroup(
     { x: 452, y: 282 },
     drawRepeated(14, (index) =>
@@ -178,10 +161,7 @@ function drawWoman(): Layer {
     drawShape("M-33 -150H33L31 -122H-31Z", INK.ochre, 1),
     drawShape(
       "M-24 -154H22Q28 -132 22 -114L20 -103H-21L-23 -114Q-30 -132 -24 -154Z",
-      createGradient([
-        [0, INK.ochre],
-        [1, INK.moon],
-      ]),
+      createBokashi(INK.ochre, INK.moon),
       1,
     ),
     drawLine("M-23 -114Q0 -110 22 -114", 1),
@@ -200,19 +180,10 @@ function drawUmbrella(): Layer {
     { x: -4, y: -214, rotationDeg: -20 },
     drawShape(
       `M${ribTips.map(({ x, y }) => `${x} ${y}`).join("L")}Z`,
-      createGradient([
-        [0, INK.vermilion],
-        [1, INK.crimson],
-      ]),
+      createBokashi(INK.vermilion, INK.crimson),
       1.2,
     ),
-    drawShape(
-      createEllipsePath(-2, -7, 68, 46),
-      createGradient([
-        [0, INK.white],
-        [1, INK.sand],
-      ]),
-    ),
+    drawShape(createEllipsePath(-2, -7, 68, 46), createBokashi(INK.white, INK.sand)),
     drawShape(createEllipsePath(-3, -12, 44, 29), INK.vermilion),
     ribTips.map(({ x, y }) => drawLine(`M-5 -20L${x * 1.015} ${y * 1.015}`, 0.6, INK.bark)),
     drawShape("M-15 -18L-10 -31H-1L5 -18Q-5 -11 -15 -18Z", INK.black),

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   drawBand,
   drawClipped,
@@ -169,17 +170,7 @@ export const picture: Picture = {
   draw: (random) => [
     drawInlet(random),
     drawBoat(),
-    drawShape(
-      CLIFF,
-      createGradient(
-        [
-          [0, INK.slate],
-          [1, INK.black],
-        ],
-        110,
-      ),
-      1.4,
-    ),
+    drawShape(CLIFF, createBokashi(INK.slate, INK.black, 110), 1.4),
     ["M52 168L30 220L40 280", "M112 220L84 270L96 340", "M170 290L140 340L150 400", "M222 322L196 380"].map(
       (crack) => drawStroke(crack, [3, 2, 0]),
     ),

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRectanglePath,
@@ -135,41 +136,18 @@ function drawTiledWall(): Layer {
         [0.4, INK.paper],
       ]),
     ),
-    drawShape(
-      createRectanglePath(0, 8, 660, 54),
-      createGradient([
-        [0, INK.night],
-        [1, TILE],
-      ]),
-    ),
+    drawShape(createRectanglePath(0, 8, 660, 54), createBokashi(INK.night, TILE)),
     drawRepeated(19, (index) =>
       drawGroup(
         { x: index * 36 },
         [22, 35, 48].map((y) => drawLine(`M${-y / 4} ${y}q18 7 36 0`, 0.8)),
         drawStroke("M-14 62q18 10 36 0", [6, 6], TILE, 0.8),
-        drawShape(
-          "M-7 10H7L-5 60H-23Z",
-          createGradient(
-            [
-              [0, INK.gray],
-              [1, INK.slate],
-            ],
-            0,
-          ),
-          0.8,
-        ),
+        drawShape("M-7 10H7L-5 60H-23Z", createBokashi(INK.gray, INK.slate, 0), 0.8),
         drawCircle(-14, 62, 9.5, TILE, 0.9),
         drawLine(createEllipsePath(-14, 62, 5.5), 0.9, INK.mist),
       ),
     ),
-    drawShape(
-      createRectanglePath(0, -4, 660, 16),
-      createGradient([
-        [0, INK.gray],
-        [1, INK.slate],
-      ]),
-      0.9,
-    ),
+    drawShape(createRectanglePath(0, -4, 660, 16), createBokashi(INK.gray, INK.slate), 0.9),
     drawRepeated(12, (index) => drawLine(`M${index * 56} -4q4 8 0 16`, 0.9)),
   );
 }

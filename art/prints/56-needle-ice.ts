@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createSplinePath,
@@ -175,13 +176,7 @@ function drawOakLeaf(transform: Transform): Layer {
     transform,
     drawShape(
       "M0 0Q10 -14 20 -9Q28 -26 42 -16Q54 -32 66 -19Q82 -26 84 -11Q104 -4 86 9Q84 24 68 18Q56 30 44 15Q28 24 22 9Q10 13 0 0Z",
-      createGradient(
-        [
-          [0, INK.ochre],
-          [1, INK.rust],
-        ],
-        0,
-      ),
+      createBokashi(INK.ochre, INK.rust, 0),
       1.8,
       INK.white,
     ),

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRadialGradient,
@@ -169,10 +170,7 @@ function drawBlades(random: Random, baseX: number, count: number, height: number
       drawStroke(
         blade,
         [10, 12, 13, 13, 13, 12, 11, 10, 8, 2],
-        createGradient([
-          [0, mixInks(BLADE_GREEN, INK.aqua, index % 2 ? 0.55 : 0.15)],
-          [1, INK.pine],
-        ]),
+        createBokashi(mixInks(BLADE_GREEN, INK.aqua, index % 2 ? 0.55 : 0.15), INK.pine),
         0.8,
       ),
       drawStroke(blade, [1, 1, 0], INK.pine),

@@ -1,9 +1,9 @@
 import {
-  createEllipsePath,
   createGradient,
   drawBand,
   drawBlurred,
   drawClipped,
+  drawCloudBank,
   drawGroup,
   drawLine,
   drawRepeated,
@@ -41,24 +41,6 @@ function drawRainbow(): Layer {
       ]),
     );
   });
-}
-
-/** Draws a cloud bank above `edge`, which runs left to right, with a pale lining under its billows. */
-function drawCloudBank(random: Random, edge: string, color: string): Layer {
-  const billows = samplePath(edge, 46).map(({ x, y }) =>
-    createEllipsePath(x, y + random(-8, 10), random(16, 54), random(5, 15)),
-  );
-  const outline = `${edge}V-20H-50Z${billows.join("")}`;
-  return [
-    drawBlurred(5, drawGroup({ y: 5, opacity: 0.55 }, drawShape(outline, mixInks(color, INK.mist, 0.5)))),
-    drawShape(
-      outline,
-      createGradient([
-        [0.2, mixInks(color, INK.night, 0.45)],
-        [1, color],
-      ]),
-    ),
-  ];
 }
 
 function drawSeaStack(random: Random): Layer {

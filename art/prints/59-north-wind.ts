@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   createStrokeOutline,
   drawBand,
@@ -121,14 +122,7 @@ function drawTraveler(random: Random): Layer {
     drawStrawTier("M-18 -100Q-16 -86 -24 -82", 11),
     drawGroup(
       { x: -28, y: -98, rotationDeg: -36 },
-      drawShape(
-        "M-31 3Q-14 -6 0 -16Q14 -6 31 3Q0 16 -31 3Z",
-        createGradient([
-          [0, INK.moon],
-          [1, INK.sand],
-        ]),
-        0.9,
-      ),
+      drawShape("M-31 3Q-14 -6 0 -16Q14 -6 31 3Q0 16 -31 3Z", createBokashi(INK.moon, INK.sand), 0.9),
       drawRepeated(9, (index) =>
         drawLine(`M0 -16L${(index - 4) * 6.5} ${9 - (index - 4) ** 2 / 4}`, 0.4, INK.rust),
       ),

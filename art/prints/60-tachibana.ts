@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   createRadialGradient,
   drawBand,
@@ -22,10 +23,7 @@ import {
 
 const LEAF = "M0 0L7 -1.5C18 -17 48 -18 66 -5L76 1C54 18 22 17 7 1.5Z";
 const FRUIT = "M0 -25C16 -30 32 -18 32 1C32 18 16 27 0 25C-16 27 -32 18 -32 1C-32 -18 -16 -30 0 -25Z";
-const SHRINE_RED = createGradient([
-  [0, mixInks(INK.vermilion, INK.orange, 0.3)],
-  [1, INK.crimson],
-]);
+const SHRINE_RED = createBokashi(mixInks(INK.vermilion, INK.orange, 0.3), INK.crimson);
 
 function drawBay(random: Random): Layer {
   return [
@@ -36,18 +34,9 @@ function drawBay(random: Random): Layer {
     ]),
     drawShape(
       "M160 274C220 250 260 256 310 236S380 244 430 216S500 196 530 206S580 190 610 196V276Z",
-      createGradient([
-        [0, mixInks(INK.blue, INK.lavender, 0.5)],
-        [1, INK.mist],
-      ]),
+      createBokashi(mixInks(INK.blue, INK.lavender, 0.5), INK.mist),
     ),
-    drawShape(
-      "M-10 276V232C30 226 60 246 100 248S170 268 220 276Z",
-      createGradient([
-        [0, INK.teal],
-        [1, INK.paleBlue],
-      ]),
-    ),
+    drawShape("M-10 276V232C30 226 60 246 100 248S170 268 220 276Z", createBokashi(INK.teal, INK.paleBlue)),
     drawBand(274, 400, [
       [0, INK.paleBlue],
       [0.5, INK.blue],
@@ -109,18 +98,7 @@ function drawLeaf(random: Random, transform: Transform): Layer {
 
 function drawBranch(random: Random, path: string, width: number, leafCount: number): Layer {
   return [
-    drawStroke(
-      path,
-      [width, 2.4],
-      createGradient(
-        [
-          [0, INK.bark],
-          [1, INK.green],
-        ],
-        0,
-      ),
-      0.7,
-    ),
+    drawStroke(path, [width, 2.4], createBokashi(INK.bark, INK.green, 0), 0.7),
     samplePath(path, leafCount + 1)
       .slice(1)
       .map(({ x, y, angleDeg, index, progress }) => {

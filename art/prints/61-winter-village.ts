@@ -1,9 +1,10 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRectanglePath,
   drawBand,
-  drawBlurred,
+  drawCloudBank,
   drawGroup,
   drawLine,
   drawRepeated,
@@ -26,24 +27,6 @@ const SNOW = createGradient([
 ]);
 const TIMBER = mixInks(INK.bark, INK.slate, 0.25);
 const WATER_LINE = 306;
-
-/** Draws a cloud bank above `edge`, which runs left to right, with a pale lining under its billows. */
-function drawCloudBank(random: Random, edge: string, color: string): Layer {
-  const billows = samplePath(edge, 46).map(({ x, y }) =>
-    createEllipsePath(x, y + random(-8, 10), random(16, 54), random(5, 15)),
-  );
-  const outline = `${edge}V-20H-50Z${billows.join("")}`;
-  return [
-    drawBlurred(5, drawGroup({ y: 5, opacity: 0.55 }, drawShape(outline, mixInks(color, INK.mist, 0.5)))),
-    drawShape(
-      outline,
-      createGradient([
-        [0.2, mixInks(color, INK.night, 0.45)],
-        [1, color],
-      ]),
-    ),
-  ];
-}
 
 function drawOvercastSky(random: Random): Layer {
   return [
@@ -114,24 +97,14 @@ function drawBoathouse(transform: Transform, isLit: boolean): Layer {
         )
       : "",
     drawShape("M50 0L92 -12V-92L50 -88Z", INK.black),
-    drawShape(
-      "M-50 0V-88L0 -116L50 -88V0Z",
-      createGradient([
-        [0, INK.bark],
-        [1, mixInks(TIMBER, INK.rust, 0.35)],
-      ]),
-      1,
-    ),
+    drawShape("M-50 0V-88L0 -116L50 -88V0Z", createBokashi(INK.bark, mixInks(TIMBER, INK.rust, 0.35)), 1),
     drawRepeated(13, (index) => drawLine(`M${index * 7.5 - 45} -90V0`, 0.5)),
     drawShape(createRectanglePath(-36, -38, 72, 38), INK.night, 1),
     drawShape("M-22 -16L-2 -24L20 -16L10 0H-12Z", INK.brown, 0.8),
     drawLine("M-2 -26V0", 1.6, INK.sand),
     drawShape(
       createRectanglePath(-28, -82, 56, 26),
-      createGradient([
-        [0, mixInks(windowColor, INK.rust, 0.3)],
-        [1, windowColor],
-      ]),
+      createBokashi(mixInks(windowColor, INK.rust, 0.3), windowColor),
       1,
     ),
     drawLine("M-14 -82v26M0 -82v26M14 -82v26M-28 -73h56M-28 -64h56", 0.8, INK.bark),

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   drawBand,
   drawClipped,
@@ -49,13 +50,7 @@ function drawSnowyCoast(random: Random): Layer {
       [0, INK.white],
       [0.6, INK.paleBlue],
     ]),
-    drawShape(
-      "M-10 162V122C20 116 40 140 70 146L110 162Z",
-      createGradient([
-        [0, INK.white],
-        [1, INK.gray],
-      ]),
-    ),
+    drawShape("M-10 162V122C20 116 40 140 70 146L110 162Z", createBokashi(INK.white, INK.gray)),
     ["M210 60C150 70 110 30 30 44", "M130 50Q100 70 64 92", "M100 42Q84 16 50 6"].map((limb, index) => [
       drawStroke(limb, [index ? 5 : 16, 1.5], INK.bark),
       drawGroup({ y: index ? -3 : -6 }, drawStroke(limb, [index ? 2 : 9, 5, 6, 0], INK.white)),
@@ -154,13 +149,7 @@ function drawEar(transform: Transform): Layer {
   return drawGroup(
     transform,
     drawShape("M-16 14C-26 -6 -14 -22 0 -22S26 -6 16 14Z", FUR, 1, INK.slate),
-    drawShape(
-      "M-7 10C-13 -2 -7 -11 0 -11S13 -2 7 10Z",
-      createGradient([
-        [0, INK.brown],
-        [1, FUR],
-      ]),
-    ),
+    drawShape("M-7 10C-13 -2 -7 -11 0 -11S13 -2 7 10Z", createBokashi(INK.brown, FUR)),
   );
 }
 

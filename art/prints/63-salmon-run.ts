@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   drawBand,
@@ -29,17 +30,7 @@ const TAIL =
 
 function drawFin(outline: string, [x, y]: Point): Layer {
   return [
-    drawShape(
-      outline,
-      createGradient(
-        [
-          [0, OLIVE],
-          [1, INK.bark],
-        ],
-        0,
-      ),
-      1,
-    ),
+    drawShape(outline, createBokashi(OLIVE, INK.bark, 0), 1),
     drawClipped(
       outline,
       samplePath(outline, 30).map((tip) => drawLine(`M${x} ${y}L${tip.x} ${tip.y}`, 0.5)),

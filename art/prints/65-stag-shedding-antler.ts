@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRectanglePath,
@@ -84,10 +85,7 @@ function drawSnowfield(random: Random): Layer {
     ),
     drawShape(
       "M-10 236V200L30 184L52 192L96 160L118 172L140 166L190 204L230 212L290 236Z",
-      createGradient([
-        [0, INK.white],
-        [1, INK.lavender],
-      ]),
+      createBokashi(INK.white, INK.lavender),
     ),
     samplePath("M0 198L30 186L52 194L96 162L118 174L140 168L190 206L230 214", 34).map(({ x, y }) =>
       drawStroke(
@@ -132,16 +130,7 @@ function drawSnowfield(random: Random): Layer {
 function drawStag(random: Random): Layer {
   return drawGroup(
     { x: 8, y: 14 },
-    FAR_LEGS.map((leg) =>
-      drawShape(
-        leg,
-        createGradient([
-          [0, INK.bark],
-          [1, INK.brown],
-        ]),
-        0.9,
-      ),
-    ),
+    FAR_LEGS.map((leg) => drawShape(leg, createBokashi(INK.bark, INK.brown), 0.9)),
     drawShape("M256 122C246 114 240 104 240 94C252 98 262 108 264 120Z", INK.brown, 0.9),
     drawAntler({ x: 263, y: 119, scale: 0.92, rotationDeg: 14 }),
     drawShape(

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRadialGradient,
@@ -25,10 +26,7 @@ const SNOW = createGradient([
   [0.35, INK.white],
   [1, mixInks(INK.paleBlue, INK.lavender, 0.4)],
 ]);
-const STONE = createGradient([
-  [0, INK.slate],
-  [1, INK.night],
-]);
+const STONE = createBokashi(INK.slate, INK.night);
 const POOL = "M-10 232C120 205 420 200 610 236V410H-10Z";
 const STEAM = [
   "M370 284C500 270 370 246 440 226S420 190 450 160",

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   createStrokeOutline,
   drawBand,
@@ -232,10 +233,7 @@ function drawHead(): Layer {
     drawShape("M429 97C438 95 444 94 451 92C446 99 439 103 430 104Z", INK.sand, 0.9),
     drawShape(
       "M430 88C426 80 420 73 411 76C403 79 406 87 402 93C396 102 400 118 410 121C422 123 430 110 430 88Z",
-      createGradient([
-        [0, INK.vermilion],
-        [1, mixInks(INK.vermilion, INK.crimson, 0.6)],
-      ]),
+      createBokashi(INK.vermilion, mixInks(INK.vermilion, INK.crimson, 0.6)),
       0.8,
     ),
     drawLine(

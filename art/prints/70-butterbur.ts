@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   drawBand,
   drawCircle,
@@ -194,16 +195,7 @@ function drawBambooGrass(random: Random, x: number, y: number): Layer {
       drawGroup(
         { x, y, rotationDeg: angle + random(-8, 8), scale: random(0.8, 1.05) },
         drawShape("M0 0C14-14 52-12 84 0C52 11 14 13 0 0Z", INK.sand, 0.7),
-        drawShape(
-          "M2 0C14-10 48-8 72 0C48 7 14 9 2 0Z",
-          createGradient(
-            [
-              [0, INK.pine],
-              [1, INK.green],
-            ],
-            0,
-          ),
-        ),
+        drawShape("M2 0C14-10 48-8 72 0C48 7 14 9 2 0Z", createBokashi(INK.pine, INK.green, 0)),
         drawLine("M0 0H72M6-2Q30-7 60-1M6 2Q30 6 60 1", 0.4, INK.paleGreen),
       ),
     ),

@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createEllipsePath,
   createGradient,
   createRadialGradient,
@@ -23,10 +24,10 @@ import {
 } from "../toolkit";
 
 const ICE_SHADOW = mixInks(INK.blue, INK.aqua, 0.35);
-const MOONLIT_SNOW = createGradient([
-  [0, mixInks(INK.white, INK.paleBlue, 0.2)],
-  [1, mixInks(INK.paleBlue, INK.blue, 0.3)],
-]);
+const MOONLIT_SNOW = createBokashi(
+  mixInks(INK.white, INK.paleBlue, 0.2),
+  mixInks(INK.paleBlue, INK.blue, 0.3),
+);
 const LEFT_CLIFF = "M-10-10H330L346 40 372 70 380 130 412 160 420 214 456 250 474 330H-10Z";
 const RIGHT_CLIFF = "M610 120L572 140 560 196 530 226 524 280 492 340H610Z";
 
@@ -71,10 +72,7 @@ function drawCliff(random: Random, outline: string): Layer {
           { x: random(0, 600), y: random(20, 330), scale: random(0.6, 1.3), rotationDeg: random(-8, 16) },
           drawShape(
             "M-16 0L14 2 18 24 8 50-6 34-14 40Z",
-            createGradient([
-              [0, mixInks(INK.night, INK.slate, random(0.3, 0.9))],
-              [1, INK.night],
-            ]),
+            createBokashi(mixInks(INK.night, INK.slate, random(0.3, 0.9)), INK.night),
             0.8,
             INK.night,
           ),

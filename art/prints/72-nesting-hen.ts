@@ -1,4 +1,5 @@
 import {
+  createBokashi,
   createGradient,
   createRectanglePath,
   drawBand,
@@ -173,10 +174,7 @@ function drawHackles(random: Random): Layer {
 }
 
 function drawHead(): Layer {
-  const red = createGradient([
-    [0, INK.vermilion],
-    [1, mixInks(INK.vermilion, INK.crimson, 0.5)],
-  ]);
+  const red = createBokashi(INK.vermilion, mixInks(INK.vermilion, INK.crimson, 0.5));
   return [
     drawShape(
       "M178 114Q168 102 175 95L181 99Q178 88 185 82L191 92Q192 79 199 76L203 89Q208 78 215 78L215 91Q223 84 229 87L225 95Q234 95 235 103Q206 96 186 116Z",

@@ -35,6 +35,17 @@ export function createGradient(stops: readonly GradientStop[], angleDeg = 90): F
   return { stops, angleDeg };
 }
 
+/** Creates a gradient between two colors; `angleDeg` is as in `createGradient`. */
+export function createBokashi(fromColor: string, toColor: string, angleDeg?: number): Fill {
+  return createGradient(
+    [
+      [0, fromColor],
+      [1, toColor],
+    ],
+    angleDeg,
+  );
+}
+
 export function createRadialGradient(stops: readonly GradientStop[]): Fill {
   return { stops, angleDeg: "radial" };
 }

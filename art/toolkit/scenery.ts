@@ -4,7 +4,9 @@ import {
   drawRepeated,
   drawShape,
   drawStroke,
+  type Fill,
   type GradientStop,
+  type Layer,
 } from "./brushes";
 import { createRectanglePath } from "./geometry";
 import type { Random } from "./random";
@@ -17,23 +19,11 @@ export interface Area {
 }
 
 /** The longer side of every canvas, in drawing units. */
-const MAX_WIDTH = 600;
+export const MAX_CANVAS_WIDTH = 600;
 
 /** Fills the full width from `top` to `bottom` with a vertical gradient: a sky, a sea or a ground. */
 export function drawBand(top: number, bottom: number, stops: readonly GradientStop[]): string {
-  return drawShape(createRectanglePath(0, top, MAX_WIDTH, bottom - top), createGradient(stops));
-}
-
-/** Scatters ripples that grow toward the bottom of `area`. */
-export function drawRipples(random: Random, area: Area, count: number, color: string): string {
-  const { top, bottom, left = -40, right = MAX_WIDTH } = area;
-  return drawRepeated(count, () => {
-    const proximity = random() ** 1.5;
-    const length = 16 + proximity * random(30, 60);
-    const start = `M${random(left, right)} ${top + proximity * (bottom - top)}`;
-    const path = `${start}q${length / 2} ${-1 - proximity * 4} ${length} 0t${length} 0`;
-    return drawStroke(path, [0, 0.7 + proximity * 1.8, 0], color);
-  });
+  return drawShape(createRectanglePath(0, top, MAX_CANVAS_WIDTH, bottom - top), createGradient(stops));
 }
 
 /** Scatters dots over `area`: snow, stars, sand or spray. */
@@ -44,8 +34,18 @@ export function drawSpecks(
   maxRadius: number,
   color: string,
 ): string {
-  const { top, bottom, left = 0, right = MAX_WIDTH } = area;
+  const { top, bottom, left = 0, right = MAX_CANVAS_WIDTH } = area;
   return drawRepeated(count, () =>
     drawCircle(random(left, right), random(top, bottom), maxRadius * (0.3 + 0.7 * random() ** 2), color),
   );
+}
+
+/** Scatters thin horizontal strokes over `area`: stratus clouds, or reflections on calm water. */
+export function drawStreaks(random: Random, area: Area, count: number, maxLength: number, fill: Fill): Layer {
+  const { top, bottom, left = 0, right = 400 } = area;
+  return drawRepeated(count, () => {
+    const length = maxLength * random(0.35, 1);
+    const path = `M${random(left, right) - length / 2} ${random(top, bottom)}q${length / 4} -2 ${length / 2} 0t${length / 2} 0`;
+    return drawStroke(path, [0, length * random(0.02, 0.05), length * random(0.02, 0.05), 0], fill);
+  });
 }

@@ -1,4 +1,5 @@
-import { createSplinePath, type Point } from "../../toolkit";
+import { createSplinePath, samplePath, type Point } from "./geometry";
+import type { Random } from "./random";
 
 /** Parses `coordinates`, written "x y, x y". */
 export function parsePoints(coordinates: string): Point[] {
@@ -28,4 +29,16 @@ export function createContour(coordinates: string): string {
 export function offsetPoint(origin: { x: number; y: number }, angleDeg: number, distance: number): Point {
   const angle = (angleDeg * Math.PI) / 180;
   return [origin.x + Math.cos(angle) * distance, origin.y + Math.sin(angle) * distance];
+}
+
+/** Returns `outline`, which must run clockwise, with its edge broken into `count` uneven arcs: cloud, foam or foliage. */
+export function createScallopedPath(random: Random, outline: string, count: number): string {
+  const points = samplePath(outline, count * 3).filter(
+    ({ index, progress }) => index === 0 || progress === 1 || random() < 0.36,
+  );
+  const arcs = points.slice(1).map(({ x, y }, index) => {
+    const radius = Math.hypot(x - points[index].x, y - points[index].y) * 0.6;
+    return `A${radius} ${radius} 0 0 1 ${x} ${y}`;
+  });
+  return `M${points[0].x} ${points[0].y}${arcs.join("")}Z`;
 }

@@ -1,4 +1,5 @@
-import { drawCircle, drawGroup, drawShape, drawStroke, INK, type Layer, type Transform } from "../../toolkit";
+import { drawCircle, drawGroup, drawShape, drawStroke, type Layer, type Transform } from "./brushes";
+import { INK } from "./palette";
 
 export function drawEye(x: number, y: number, radius: number, irisColor: string): Layer {
   return [

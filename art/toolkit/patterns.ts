@@ -1,26 +1,7 @@
-import {
-  createGradient,
-  createSplinePath,
-  drawRepeated,
-  drawStroke,
-  samplePath,
-  type Area,
-  type Fill,
-  type Layer,
-  type Point,
-  type Random,
-} from "../../toolkit";
-
-/** Creates a gradient between two colors; `angleDeg` is as in `createGradient`. */
-export function createBokashi(fromColor: string, toColor: string, angleDeg?: number): Fill {
-  return createGradient(
-    [
-      [0, fromColor],
-      [1, toColor],
-    ],
-    angleDeg,
-  );
-}
+import { drawRepeated, drawStroke, type Fill, type Layer } from "./brushes";
+import { createSplinePath, samplePath, type Point } from "./geometry";
+import type { Random } from "./random";
+import type { Area } from "./scenery";
 
 /** Returns `count` paths that change evenly from `fromPath` to `toPath`, both included. */
 export function interpolatePaths(fromPath: string, toPath: string, count: number): string[] {

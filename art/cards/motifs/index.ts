@@ -1,4 +1,0 @@
-export * from "./animals";
-export * from "./curves";
-export * from "./landscape";
-export * from "./patterns";
