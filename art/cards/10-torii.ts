@@ -7,6 +7,7 @@ import {
   drawBand,
   drawGroup,
   drawLine,
+  drawRain,
   drawRepeated,
   drawShape,
   drawStreaks,
@@ -18,6 +19,7 @@ import {
   type Random,
 } from "../toolkit";
 
+const RAIN_AREA = { top: -80, bottom: 500, left: 0, right: 440 };
 const WATERLINE = 470;
 const SHADE_COLOR = mixInks(INK.vermilion, INK.crimson, 0.6);
 const PILLAR_FILL = createGradient(
@@ -113,20 +115,6 @@ function drawReflection(random: Random): Layer {
   );
 }
 
-function drawRain(random: Random): Layer {
-  return drawGroup(
-    { opacity: 0.6 },
-    drawRepeated(150, (index) => {
-      const length = random(70, 170);
-      return drawStroke(
-        `M${random(0, 440)} ${random(-80, 500)}l${-length * 0.16} ${length}`,
-        [0, 0.9, 0],
-        index % 3 ? INK.white : INK.slate,
-      );
-    }),
-  );
-}
-
 export const picture: Picture = {
   description: "雨にけむる山を背に、朱色の大鳥居が満ち潮の海に立ち、水面に映っています。",
   draw: (random) => [
@@ -150,6 +138,10 @@ export const picture: Picture = {
       ),
     ),
     drawGroup({ x: 244, y: WATERLINE, scale: 1.03 }, drawTorii()),
-    drawRain(random),
+    drawGroup(
+      { opacity: 0.6 },
+      drawRain(random, RAIN_AREA, 50, -0.16, INK.slate),
+      drawRain(random, RAIN_AREA, 100, -0.16, INK.white),
+    ),
   ],
 };

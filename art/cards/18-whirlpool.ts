@@ -14,6 +14,7 @@ import {
   drawRepeated,
   drawRipples,
   drawRock,
+  drawSailboat,
   drawShape,
   drawStroke,
   INK,
@@ -104,13 +105,7 @@ function drawStrait(random: Random): Layer {
     ]),
     drawRipples(random, { top: 110, bottom: 190, right: 400 }, 40, INK.white),
     drawHatching("M-20 430Q20 600 260 610", "M-60 560Q-20 620 60 640", 8, [0, 1.6, 0], INK.paleBlue),
-    parsePoints("250 116, 300 111").map(([x, y]) =>
-      drawGroup(
-        { x, y },
-        drawShape("M-5 -3l1 -13h9l-1 13Z", INK.white, 0.4),
-        drawStroke("M-9 -2Q0 1 9 -2", [1, 3, 1], INK.bark),
-      ),
-    ),
+    parsePoints("250 116, 300 111").map(([x, y]) => drawSailboat({ x, y: y + 2, scale: 0.4 })),
   ];
 }
 

@@ -15,6 +15,7 @@ import {
   drawLine,
   drawRepeated,
   drawRipples,
+  drawSailboat,
   drawShape,
   drawSmallFish,
   drawStroke,
@@ -75,14 +76,7 @@ function drawView(random: Random): Layer {
     [
       { x: 176, y: 336 },
       { x: 234, y: 306, scale: 0.55 },
-    ].map((transform) =>
-      drawGroup(
-        transform,
-        drawShape("M-10 -7q-3 -14 1 -27h19q-4 13 0 27Z", INK.white, 0.6),
-        drawLine("M0 -38V0", 0.6),
-        drawShape("M-20 -7Q0 -1 18 -6L14 1H-13Z", INK.bark),
-      ),
-    ),
+    ].map(drawSailboat),
     [376, 400, 436].map((y, index) => drawTimber(80, y, 330, index ? 5 : 10, INK.rust)),
     [150, 240, 330].map((x) => drawTimber(x, 386, 8, 70, INK.rust)),
   ];

@@ -114,10 +114,7 @@ function drawFloes(random: Random): Layer {
 }
 
 function drawWind(): Layer {
-  const gusts = [
-    "M120 176C240 196 330 120 440 140C490 150 490 186 464 184C448 182 448 164 462 164",
-    "M220 70C300 96 380 20 540 34",
-  ];
+  const gusts = ["M120 176C240 196 330 120 440 140Q500 152 560 138", "M220 70C300 96 380 20 540 34"];
   return gusts.map((gust) =>
     drawRepeated(3, (index) =>
       drawGroup(

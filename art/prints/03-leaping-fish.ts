@@ -177,9 +177,8 @@ function drawIceHole(): Layer {
       INK.white,
     ),
     [
-      [128, 150, -30],
-      [416, 222, 14],
-      [150, 250, 4],
+      [416, 224, 4],
+      [156, 250, 4],
     ].map(([x, y, rotationDeg]) =>
       drawGroup(
         { x, y, rotationDeg },

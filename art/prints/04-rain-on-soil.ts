@@ -6,6 +6,7 @@ import {
   drawBand,
   drawGroup,
   drawLine,
+  drawRain,
   drawRepeated,
   drawShape,
   drawStroke,
@@ -19,6 +20,7 @@ import {
   type Transform,
 } from "../toolkit";
 
+const RAIN_AREA = { top: -80, bottom: 320, left: 0, right: 660 };
 const WET_SOIL = mixInks(INK.bark, INK.black, 0.25);
 const PUDDLE = createBokashi(INK.mist, mixInks(INK.paleBlue, INK.slate, 0.3));
 
@@ -157,16 +159,6 @@ function drawSeedling(transform: Transform): Layer {
   );
 }
 
-function drawRain(random: Random, count: number, slant: number, color: string): Layer {
-  return drawRepeated(count, (index) =>
-    drawStroke(
-      `M${(index * 680) / count + random(0, 6)} ${random(-120, 240)}l${-slant} 240`,
-      [0, 0.8, 0.6, 0],
-      color,
-    ),
-  );
-}
-
 export const picture: Picture = {
   description: "早春の雨が黒い畑の畝にしみこみ、蓑と笠をつけた人が、水たまりの光る土に鍬を入れています。",
   draw: (random) => [
@@ -181,7 +173,7 @@ export const picture: Picture = {
       drawSeedling({ x: 92, y: 352, scale: 1.1, rotationDeg: -8 }),
       drawSeedling({ x: 148, y: 340, scale: 0.75, rotationDeg: 10 }),
     ],
-    drawRain(random, 70, 30, INK.slate),
-    drawRain(random, 120, 52, INK.mist),
+    drawRain(random, RAIN_AREA, 110, -0.12, INK.slate),
+    drawRain(random, RAIN_AREA, 190, -0.22, INK.mist),
   ],
 };

@@ -5,7 +5,9 @@ import {
   drawCircle,
   drawGroup,
   drawLine,
+  drawPinePad,
   drawRepeated,
+  drawSailboat,
   drawShape,
   drawStroke,
   INK,
@@ -116,16 +118,7 @@ function drawPine(random: Random): Layer {
       "M552 290L592 286",
       "M550 270Q560 250 566 238",
     ].map((limb) => drawStroke(limb, [7, 2], INK.bark)),
-    crowns.map(([x, y]) =>
-      drawRepeated(20, () => {
-        const offset = random(-34, 34);
-        return drawGroup(
-          { x: x + offset, y: y - random(0, 14 - Math.abs(offset) / 3) },
-          drawShape("M-10 0a10 8 0 0 1 20 0Z", mixInks(INK.pine, INK.green, random(0, 0.7))),
-          drawLine("M0 0l-12-3M0 0l-9-8M0 0l-4-11M0 0l3-11M0 0l9-8M0 0l12-3", 0.6, INK.night),
-        );
-      }),
-    ),
+    crowns.map((center) => drawPinePad(random, center, 66, INK.pine, mixInks(INK.green, INK.leaf, 0.5))),
   ];
 }
 
@@ -134,13 +127,7 @@ function drawSails(): Layer {
     [430, 186, 0.9],
     [476, 172, 0.6],
     [520, 180, 0.7],
-  ].map(([x, y, scale]) =>
-    drawGroup(
-      { x, y, scale },
-      drawShape("M-5-2Q-8-10-5-17H6Q3-10 6-2Z", INK.white, 0.4, INK.slate),
-      drawStroke("M-10-1Q0 3 11-2", [1, 3, 1], INK.slate),
-    ),
-  );
+  ].map(([x, y, scale]) => drawSailboat({ x, y, scale: scale / 2 }));
 }
 
 export const picture: Picture = {

@@ -7,6 +7,7 @@ import {
   drawLine,
   drawRepeated,
   drawRipples,
+  drawSailboat,
   drawShape,
   drawStroke,
   INK,
@@ -47,14 +48,7 @@ function drawHarbor(random: Random): Layer {
     [
       [60, 284, 1],
       [116, 268, 0.65],
-    ].map(([x, y, scale]) =>
-      drawGroup(
-        { x, y, scale },
-        drawShape("M-7-3Q-12-15-7-27H9Q5-15 9-3Z", INK.white, 0.5),
-        drawLine("M-3-26q-4 12 0 22M3-26q-4 12 0 22", 0.4, INK.gray),
-        drawStroke("M-17-3Q0 4 17-4", [1, 5, 2], INK.bark),
-      ),
-    ),
+    ].map(([x, y, scale]) => drawSailboat({ x, y, scale: scale * 0.75 })),
     drawShape("M-10 338Q120 346 330 372V410H-10Z", mixInks(INK.green, INK.paleBlue, 0.4)),
     [
       [20, 338, 0.7],

@@ -7,6 +7,7 @@ import {
   drawClipped,
   drawGroup,
   drawLine,
+  drawPinePad,
   drawRepeated,
   drawShape,
   drawStroke,
@@ -46,7 +47,7 @@ const PINE_PADS: Point[] = [
   [150, 232],
 ];
 
-function drawCloudBank(random: Random, edge: string, shade: number): Layer {
+function drawThundercloud(random: Random, edge: string, shade: number): Layer {
   const lobes = samplePath(edge, 15).map(({ x, y }) => {
     const radius = random(28, 40);
     return `A${radius} ${radius * 0.7} 0 0 0 ${x + random(-14, 14)} ${y + random(-8, 8)}`;
@@ -60,7 +61,7 @@ function drawCloudBank(random: Random, edge: string, shade: number): Layer {
   ];
 }
 
-function drawSwell(random: Random, row: number): Layer {
+function drawWaveRow(random: Random, row: number): Layer {
   const y = HORIZON_Y + 6 + row * row * 2.2 + row * 5;
   const length = 26 + row * 17;
   const height = 2 + row * 3.2;
@@ -75,7 +76,7 @@ function drawSwell(random: Random, row: number): Layer {
     const light = mixInks(INK.moon, INK.blue, Math.min(Math.abs(x - 408) / 220, 0.85));
     return drawGroup(
       { x, y: y + random(-0.4, 0.4) * height, scaleY: random(0.6, 1.3), rotationDeg: random(-2, 5) },
-      drawShape(`${crest}v${height * 2}H${-length}Z`, fill),
+      drawShape(`${crest}Q0 ${height * 5} ${-length} ${height}Z`, fill),
       drawStroke(crest, [0, 0.3, 1.2 + row * 0.5, 0.5, 0], light),
       drawRepeated(3, (line) =>
         drawStroke(
@@ -99,19 +100,7 @@ function drawPineHeadland(random: Random): Layer {
       "M98 196Q140 212 170 198",
       "M78 254Q55 248 46 230",
     ].map((limb) => drawStroke(limb, [7, 4, 2], ink)),
-    PINE_PADS.map(([x, y]) =>
-      drawRepeated(16, () =>
-        drawGroup(
-          { x: x + random(-24, 28), y: y + random(-5, 4), rotationDeg: 25 },
-          drawRepeated(11, (needle) =>
-            drawGroup(
-              { rotationDeg: needle * 15 - 75 },
-              drawStroke("M0 0V-12", [2, 0.3], needle > 7 ? INK.pine : ink),
-            ),
-          ),
-        ),
-      ),
-    ),
+    PINE_PADS.map(([x, y]) => drawPinePad(random, [x, y + 3], 56, ink, INK.green)),
     drawShape(
       rock,
       createGradient([
@@ -160,7 +149,7 @@ export const picture: Picture = {
       ),
     ),
     drawShape("M470 269l30 -12l22 3l34 -20l50 8v22Z", INK.indigo),
-    CLOUD_BANKS.slice(0, 2).map(({ edge, shade }) => drawCloudBank(random, edge, shade)),
+    CLOUD_BANKS.slice(0, 2).map(({ edge, shade }) => drawThundercloud(random, edge, shade)),
     drawBand(HORIZON_Y, 400, [
       [0, INK.indigo],
       [1, INK.night],
@@ -169,8 +158,8 @@ export const picture: Picture = {
     BOLT_BRANCHES.map((branch) => drawStroke(branch, [3.4, 2, 0.3], INK.moon)),
     drawLine(BOLT, 7, INK.yellow),
     drawLine(BOLT, 4.4, INK.white),
-    CLOUD_BANKS.slice(2).map(({ edge, shade }) => drawCloudBank(random, edge, shade)),
-    drawRepeated(8, (row) => drawSwell(random, row)),
+    CLOUD_BANKS.slice(2).map(({ edge, shade }) => drawThundercloud(random, edge, shade)),
+    drawRepeated(8, (row) => drawWaveRow(random, row)),
     drawShape(
       createEllipsePath(408, 274, 80, 14),
       createRadialGradient([

@@ -11,6 +11,7 @@ import {
   drawLine,
   drawRepeated,
   drawRipples,
+  drawSailboat,
   drawShape,
   drawStroke,
   INK,
@@ -128,14 +129,7 @@ function drawHarbour(random: Random): Layer {
     [
       [504, 358],
       [546, 328],
-    ].map(([x, y]) =>
-      drawGroup(
-        { x, y },
-        drawShape("M-22 -6Q0 0 20 -3L17 4H-14Z", INK.brown, 0.6),
-        drawShape("M-8 -30H10Q6 -18 11 -6H-8Q-13 -18 -8 -30Z", INK.white, 0.6),
-        drawLine("M1 -34V-2", 0.7),
-      ),
-    ),
+    ].map(([x, y]) => drawSailboat({ x, y, scale: 0.8 })),
     drawRepeated(4, (row) =>
       drawRepeated(6 + (row > 2 ? 1 : 0), (column) =>
         drawHouse(random, {

@@ -1,5 +1,6 @@
 import {
   createBokashi,
+  createEllipsePath,
   createGradient,
   drawBand,
   drawCircle,
@@ -114,6 +115,7 @@ function drawBoat(): Layer {
     drawShape("M-74 -16Q-10 -8 62 -13L66 -5L-30 2Z", INK.sand, 0.7),
     drawLine("M-24 -11l8 10M12 -11l8 10M42 -12l6 9", 2, INK.brown),
     drawShape("M-74 -16Q-30 2 66 -5L62 8H-40Q-60 2 -74 -16Z", INK.brown, 0.7),
+    drawLine(createEllipsePath(-80, 10, 9, 2), 0.7, INK.slate),
     drawLine("M-84 -40L-80 10M-82 -18q4 8 10 3", 1.4, INK.bark),
   );
 }

@@ -240,7 +240,7 @@ export const picture: Picture = {
       drawNymph({ x, y, scale: 0.3, rotationDeg: random(-130, -80) }, INK.ochre),
     ]),
     drawEggCase(random),
-    drawNymph({ x: 208, y: 68, scale: 0.25, rotationDeg: -14, isMirrored: true }, INK.ochre),
+    drawNymph({ x: 208, y: 72, scale: 0.25, rotationDeg: -14, isMirrored: true }, INK.ochre),
     drawNymph({ x: 40, y: 102, scale: 0.25, rotationDeg: -28 }, INK.ochre),
     drawStroke(BLADE, [44, 56, 54, 34], createBokashi(INK.green, INK.pine), 0.9),
     [-16, -8, 8, 16].map((y) => drawGroup({ y }, drawLine(BLADE, 0.5, INK.leaf))),

@@ -220,6 +220,6 @@ export const picture: Picture = {
     ),
     drawFirefly({ x: 196, y: 96, rotationDeg: 52, scale: 0.62 }, 62),
     drawFirefly({ x: 470, y: 92, rotationDeg: -34, scale: 0.44 }, 62),
-    drawFirefly({ x: 400, y: 250, rotationDeg: -74, scale: 1.4 }, 7),
+    drawFirefly({ x: 404, y: 254, rotationDeg: -72, scale: 1.2 }, 7),
   ],
 };

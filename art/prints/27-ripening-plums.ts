@@ -8,7 +8,7 @@ import {
   drawClipped,
   drawGroup,
   drawLine,
-  drawRepeated,
+  drawRain,
   drawRipples,
   drawShape,
   drawSpecks,
@@ -183,12 +183,8 @@ export const picture: Picture = {
       [1, INK.mist],
     ]),
     drawFishingVillage(random),
-    drawRepeated(190, () =>
-      drawStroke(
-        `M${random(0, 660)} ${random(-80, 330)}l-26 130`,
-        [0, 0.8, 0],
-        random() < 0.6 ? INK.white : INK.slate,
-      ),
+    [INK.slate, INK.white].map((color) =>
+      drawRain(random, { top: -80, bottom: 330, left: 0, right: 660 }, 95, -0.2, color),
     ),
     LEAVES.map((transform, index) => drawLeaf(transform, index % 3 ? INK.green : INK.leaf)),
     drawBough(random),

@@ -2,6 +2,7 @@ import {
   createGradient,
   createSplinePath,
   drawBand,
+  drawCircle,
   drawClipped,
   drawGroup,
   drawLine,
@@ -66,11 +67,15 @@ function drawTerrace(random: Random, index: number): Layer {
 function drawPlanter(transform: Transform): Layer {
   return drawGroup(
     transform,
-    drawLine("M-14 2h14M4 3h16M-6 6h18", 0.8, INK.gray),
-    drawLine("M6-18L3-8 5 1M12-18L11-8 14 1M-9-20L-12-8-15-1", 3, INK.rust),
-    drawShape("M-13-25C-4-35 12-36 16-24L15-13H2L0-19-7-13-13-14Z", INK.indigo),
-    drawLine("M0-31L8-21", 2, INK.vermilion),
-    drawShape("M-28-17L-20-32-5-34Q-12-22-28-17Z", INK.ochre, 0.7),
+    drawLine("M-10 2h14M6 3h14M-4 6h18", 0.8, INK.gray),
+    drawStroke("M4 -22L0 -10L2 2", [7, 5, 3], INK.indigo),
+    drawStroke("M9 -22L10 -10L13 2", [7, 5, 3], INK.indigo),
+    drawShape("M-9 -40Q0 -48 7 -38Q15 -28 13 -18L0 -16Q-1 -26 -8 -30Z", INK.blue, 0.6),
+    drawLine("M0 -24L12 -28", 2.4, INK.vermilion),
+    drawStroke("M-4 -37L-8 -26L-17 -22", [6, 4, 2], INK.blue, 0.5),
+    drawLine("M-18 -18l-5 -13M-18 -18l-1 -15M-18 -18l3 -13", 1.1, INK.green),
+    drawCircle(-9, -43, 4, INK.peach, 0.4),
+    drawShape("M-23 -40L-12 -54L4 -51Q-8 -43 -23 -40Z", INK.ochre, 0.7),
   );
 }
 

@@ -12,6 +12,7 @@ import {
   drawLine,
   drawRepeated,
   drawRipples,
+  drawSailboat,
   drawShape,
   drawStroke,
   INK,
@@ -156,11 +157,7 @@ export const picture: Picture = {
       [1, INK.aqua],
     ]),
     drawRipples(random, { top: 294, bottom: 400 }, 50, INK.white),
-    drawGroup(
-      { x: 176, y: 302, rotationDeg: 7 },
-      drawShape("M-10-5Q0-20-8-34H12Q22-20 12-5Z", INK.white, 0.6),
-      drawShape("M-18-4H16L24-7 17 2H-15Z", INK.bark),
-    ),
+    drawSailboat({ x: 176, y: 304, rotationDeg: 7, scale: 0.85 }),
     [
       "M196 96C240 70 250 110 286 96",
       "M410 110C450 120 470 80 520 70",

@@ -6,6 +6,7 @@ import {
   drawClipped,
   drawGroup,
   drawLine,
+  drawPinePad,
   drawRepeated,
   drawRipples,
   drawShape,
@@ -172,21 +173,6 @@ function drawHawk(random: Random): Layer {
   ];
 }
 
-function drawPineCluster(random: Random, x: number, y: number): Layer {
-  return drawRepeated(16, () =>
-    drawGroup(
-      { x: x + random(-34, 34), y: y + random(-7, 7) },
-      drawShape("M-12 0Q0-19 12 0Q0 4-12 0Z", INK.pine),
-      drawRepeated(11, (index) =>
-        drawGroup(
-          { rotationDeg: index * 16 - 80 },
-          drawLine("M0 0v-14", 0.7, index % 2 ? INK.leaf : INK.pine),
-        ),
-      ),
-    ),
-  );
-}
-
 function drawSurf(random: Random): Layer {
   return drawRepeated(5, (index) => {
     const foamLine = samplePath(
@@ -256,7 +242,7 @@ export const picture: Picture = {
       [534, 104],
       [590, 134],
       [506, 168],
-    ].map(([x, y]) => drawPineCluster(random, x, y)),
+    ].map(([x, y]) => drawPinePad(random, [x, y + 2], 70, INK.pine, INK.leaf)),
     drawGroup({ x: 258, y: 216, rotationDeg: 44, scale: 1.04 }, drawHawk(random)),
   ],
 };

@@ -1,291 +1,217 @@
 import {
   createBokashi,
-  createEllipsePath,
+  createContour,
   createGradient,
-  createRadialGradient,
-  createSplinePath,
   drawBand,
   drawBlurred,
   drawCircle,
-  drawClipped,
+  drawCottage,
+  drawGrassBlades,
   drawGroup,
+  drawHaze,
   drawLine,
   drawRepeated,
-  drawRipples,
+  drawSailboat,
   drawShape,
-  drawSpecks,
+  drawStreaks,
   drawStroke,
+  drawVeinedLeaf,
+  drawWoodedHill,
   INK,
   mixInks,
+  offsetPoint,
+  parsePoints,
   samplePath,
   type Layer,
   type Picture,
-  type Point,
   type Random,
   type Transform,
 } from "../toolkit";
 
-const BUCKET_WALL = "M-72 0L-60 122C-40 148 40 148 60 122L72 0Z";
-const WOOD = mixInks(INK.sand, INK.ochre, 0.5);
-const STEAM_PATHS = [
-  "M70 330C20 280 110 250 70 200S90 130 60 80",
-  "M340 290C300 250 380 220 346 176S380 110 350 60",
-  "M440 250C410 216 474 190 444 150S470 100 456 70",
-  "M540 330C500 280 580 250 546 200S570 150 556 120",
-];
+const HORIZON_Y = 196;
+const VANISHING_X = 420;
+const GOLDEN_ANGLE_DEG = 137.508;
+const SUNFLOWER_LEAF = createContour(
+  "0 0; -6 -20, 12 -36; 20 -34; 28 -38; 36 -33; 46 -33; 52 -26; 62 -24; 68 -16, 100 0; 70 15; 64 24; 54 25; 46 33; 36 32; 28 38; 20 34; 12 36; -6 20, 0 0",
+);
 
-function drawFence(random: Random): Layer {
+function drawCalmSea(random: Random): Layer {
   return [
-    drawRepeated(12, (index) => {
-      const x = 14 + index * 54;
+    drawBand(0, HORIZON_Y, [
+      [0, mixInks(INK.violet, INK.rust, 0.55)],
+      [0.45, mixInks(INK.orange, INK.peach, 0.5)],
+      [1, INK.moon],
+    ]),
+    drawHaze([VANISHING_X, 118], 150, 130, INK.moon, 0.7),
+    drawCircle(
+      VANISHING_X,
+      118,
+      44,
+      createGradient([
+        [0.1, INK.vermilion],
+        [1, INK.orange, 0.45],
+      ]),
+    ),
+    drawGroup(
+      { opacity: 0.6 },
+      drawStreaks(random, { top: 128, bottom: 168, left: 340, right: 560 }, 7, 170, INK.moon),
+    ),
+    drawBand(HORIZON_Y, 250, [
+      [0, INK.peach],
+      [1, INK.moon],
+    ]),
+    drawStreaks(random, { top: 200, bottom: 230, left: 404, right: 436 }, 12, 60, INK.orange),
+    drawWoodedHill(
+      random,
+      "M-20 140Q120 130 220 170T350 200",
+      204,
+      mixInks(INK.rust, INK.lavender, 0.55),
+      INK.peach,
+    ),
+    drawSailboat({ x: 340, y: 216, scale: 0.4 }),
+    drawWoodedHill(
+      random,
+      "M470 236Q510 200 550 184T620 170",
+      240,
+      mixInks(INK.green, INK.rust, 0.4),
+      INK.sand,
+    ),
+    drawCottage({ x: 520, y: 240, scale: 0.8 }, mixInks(INK.brown, INK.peach, 0.3), INK.brown, INK.sand),
+  ];
+}
+
+function drawWetField(random: Random): Layer {
+  return [
+    drawBand(236, 400, [
+      [0, mixInks(INK.rust, INK.sand, 0.5)],
+      [0.45, INK.brown],
+      [1, INK.black],
+    ]),
+    drawRepeated(13, (row) => {
+      const glareFalloff = Math.min(Math.abs(row - 9) / 4, 1);
+      const createRow = (position: number): string =>
+        `M${VANISHING_X + position * 30} 238Q${VANISHING_X + position * 62 + 14} 290 ${VANISHING_X + position * 150} 420`;
       return [
         drawStroke(
-          `M${x} ${index % 2 ? 26 : 6}V${196 - index * 3}`,
-          [8, 9],
-          mixInks(INK.ochre, INK.brown, random(0.3, 0.6)),
-          0.6,
+          createRow(row - 9),
+          [2, random(4, 9), random(2, 6), random(10, 18), random(5, 12), random(18, 30), 20],
+          createBokashi(
+            mixInks(INK.moon, INK.rust, glareFalloff),
+            mixInks(INK.orange, INK.bark, 0.15 + glareFalloff * 0.8),
+          ),
         ),
-        drawLine(`M${x - 4} ${random(80, 100)}h8`, 1, INK.bark),
+        samplePath(createRow(row - 8.5), 20).map(({ x, y, progress }) => {
+          const spread = 4 + progress * 16;
+          const colors = [INK.pine, INK.green, INK.leaf].map((color) =>
+            mixInks(INK.sand, color, 0.4 + progress * 0.6),
+          );
+          return drawGrassBlades(
+            random,
+            { top: y - 2, bottom: y + 2, left: x - spread, right: x + spread },
+            12,
+            7 + progress * 40,
+            colors,
+          );
+        }),
       ];
     }),
-    ["M-10 62L610 46", "M-10 138L610 112"].map((rail) => drawStroke(rail, [7, 6], INK.ochre, 0.7)),
   ];
 }
 
-function drawMorningGloryLeaf(transform: Transform, color: string): Layer {
-  return drawGroup(
-    transform,
-    drawShape(
-      "M0 0C-8-14-24-8-30 10Q-20 14-11 12Q-12 28 0 42Q12 28 11 12Q20 14 30 10C24-8 8-14 0 0Z",
-      color,
-      0.7,
-      INK.pine,
-    ),
-    drawLine("M-24 8L0 1 24 8M0 0V35M-6 22L0 14 6 22", 0.6, INK.paleGreen),
-  );
-}
-
-function drawMorningGlory(transform: Transform): Layer {
-  const rim = samplePath(createEllipsePath(0, 0, 25), 11)
-    .slice(1)
-    .map(({ x, y, index }): Point => (index % 2 ? [x, y] : [x * 0.92, y * 0.92]));
-  return drawGroup(
-    transform,
-    drawShape(
-      createSplinePath(rim, true),
-      createRadialGradient([
-        [0.2, INK.white],
-        [0.55, mixInks(INK.blue, INK.lavender, 0.4)],
-        [1, INK.blue],
-      ]),
-      0.8,
-      INK.paleBlue,
-    ),
-    rim
-      .filter((_, index) => index % 2 === 0)
-      .map(([x, y]) => drawStroke(`M0 0L${x} ${y}`, [4, 0], INK.white)),
-    drawCircle(0, 0, 2.4, INK.yellow),
-  );
-}
-
-function drawBucket(random: Random): Layer {
-  const woodFill = createGradient(
-    [
-      [0, INK.rust],
-      [0.3, WOOD],
-      [0.65, INK.moon],
-      [1, INK.ochre],
-    ],
-    0,
-  );
+function drawVapor(random: Random): Layer {
   return [
-    drawShape(BUCKET_WALL, woodFill, 1.3),
-    drawClipped(
-      BUCKET_WALL,
-      drawRepeated(44, () =>
-        drawLine(`M${random(-70, 70)} ${random(10, 110)}q1 14 0 ${random(14, 40)}`, 0.35, INK.rust),
-      ),
-      [-60, -40, -14, 14, 40, 60].map((x) => drawLine(`M${x} 0L${x * 0.83} 146`, 0.8, INK.brown)),
-    ),
-    ["M-68 38C-46 68 46 68 68 38", "M-62 102C-42 130 42 130 62 102"].map((hoop) => [
-      drawStroke(hoop, [9, 11, 9], INK.leaf, 0.9),
-      samplePath(hoop, 15)
-        .slice(1, -1)
-        .map(({ x, y, angleDeg }) =>
-          drawGroup({ x, y, rotationDeg: angleDeg }, drawLine("M-6 4L6-4", 0.8, INK.pine)),
+    drawHaze([380, 244], 330, 26, INK.moon, 0.85),
+    drawHaze([470, 290], 170, 18, INK.paper, 0.5),
+    drawBlurred(
+      5,
+      parsePoints("290 320, 350 290, 410 340, 478 300, 540 336").map(([x, y]) =>
+        drawStroke(
+          `M${x} ${y}c-26 -24 26 -40 8 -64s6 -36 ${random(10, 30)} -52`,
+          [22, 14, 9, 0],
+          createGradient([
+            [0, INK.white, 0.3],
+            [0.55, INK.white, 0.55],
+            [1, INK.white, 0],
+          ]),
         ),
-    ]),
-    drawShape(createEllipsePath(0, 0, 72, 25), INK.moon, 1.2),
-    drawShape(createEllipsePath(0, 0, 65, 20), INK.rust, 0.8),
-    drawClipped(
-      createEllipsePath(0, 0, 65, 20),
-      drawShape(
-        createEllipsePath(0, 10, 64, 19),
-        createGradient([
-          [0, INK.indigo],
-          [0.7, INK.aqua],
-        ]),
       ),
-      drawLine("M-36 8q30-12 66 0M-20 13q16-6 36 0", 1, INK.white),
     ),
-    [false, true].map((isMirrored) =>
-      drawGroup({ isMirrored }, drawShape("M-72 4L-79-106-64-110-59 10Z", woodFill, 1.1)),
-    ),
-    drawShape("M-90-92Q0-104 90-92V-79Q0-90-90-79Z", createBokashi(INK.moon, INK.ochre), 1.1),
   ];
 }
 
-function drawLadle(): Layer {
-  return [
-    drawShape(
-      "M-24 0V28C-16 40 16 40 24 28V0Z",
-      createGradient(
-        [
-          [0, INK.ochre],
-          [0.6, INK.moon],
-          [1, WOOD],
-        ],
-        0,
-      ),
-      1,
-    ),
-    drawShape(createEllipsePath(0, 0, 24, 10), INK.moon, 1),
-    drawShape(
-      createEllipsePath(0, 1, 20, 7),
-      createGradient([
-        [0, INK.rust],
-        [0.5, INK.blue],
-        [1, INK.aqua],
-      ]),
-      0.6,
-    ),
-    drawStroke("M-16 20L-150 54", [6, 6], WOOD, 0.9),
-  ];
+function drawSunflowerHead(random: Random, transform: Transform): Layer {
+  const drawPetals = (baseColor: string, tipColor: string, phaseDeg: number): Layer =>
+    drawRepeated(19, (index) => {
+      const [length, bend] = [random(68, 82), random(-9, 9)];
+      return drawGroup(
+        { rotationDeg: phaseDeg + index * 18.9 + random(-4, 4) },
+        drawShape(
+          `M30 -4C46 -13 62 -9 ${length} ${bend}C62 8 46 12 30 4Z`,
+          createBokashi(baseColor, tipColor, 0),
+          0.55,
+          INK.brown,
+        ),
+        drawLine(`M34 -2Q52 -4 ${length - 10} ${bend / 2}M34 2q12 3 24 1`, 0.4, INK.rust),
+      );
+    });
+  return drawGroup(
+    transform,
+    drawPetals(INK.rust, INK.ochre, 9),
+    drawPetals(INK.orange, INK.yellow, 0),
+    drawCircle(0, 0, 36, INK.bark, 0.8),
+    drawRepeated(260, (index) => {
+      const [x, y] = offsetPoint({ x: 0, y: 0 }, index * GOLDEN_ANGLE_DEG, Math.sqrt(index) * 2.15);
+      return drawCircle(x, y, 1.3, index > 150 ? INK.ochre : mixInks(INK.green, INK.rust, index / 150));
+    }),
+  );
 }
 
-function drawCrab(): Layer {
-  const side = [
-    ["M16-2L34-10 48 2", "M17 2L38 0 50 16", "M16 6L34 10 43 26", "M13 9L26 17 30 30"].map((leg) =>
-      drawStroke(leg, [5, 4.6, 3, 0.4], INK.rust, 0.7),
-    ),
-    drawStroke("M14 6L24 16 16 22", [5, 6], INK.vermilion, 0.7),
-    drawShape(
-      "M22 18C16 12 6 16 1 24L9 22 3 29C12 32 24 28 22 18Z",
-      createGradient(
-        [
-          [0, INK.moon],
-          [0.5, INK.vermilion],
-        ],
-        0,
-      ),
-      0.7,
-    ),
-  ];
+function drawSunflower(random: Random, stem: string, head: Transform): Layer {
   return [
-    side,
-    drawGroup({ isMirrored: true }, side),
-    drawShape(
-      "M-16-13Q0-17 16-13L20 8Q0 14-20 8Z",
-      createGradient([
-        [0, INK.bark],
-        [0.6, INK.vermilion],
-        [1, INK.orange],
-      ]),
-      0.9,
-    ),
-    drawLine("M-6-9Q-2-4-7 2M6-9Q2-4 7 2M-3-4h6M-13 10l-2 3M13 10l2 3", 0.8),
+    drawStroke(stem, [10, 7], mixInks(INK.green, INK.leaf, 0.5), 0.7),
+    samplePath(stem, 8)
+      .slice(1, 5)
+      .map(({ x, y, index }) => {
+        const side = index % 2 ? 1 : -1;
+        return [
+          drawStroke(`M${x} ${y}q${side * 14} -22 ${side * 28} -14`, [4, 2.4], INK.leaf, 0.5),
+          drawVeinedLeaf(
+            {
+              x: x + side * 27,
+              y: y - 15,
+              rotationDeg: 90 - side * random(25, 55),
+              scale: random(0.65, 0.9),
+              scaleY: 0.85,
+            },
+            SUNFLOWER_LEAF,
+            createBokashi(mixInks(INK.green, INK.leaf, random()), INK.pine, 0),
+            INK.paleGreen,
+          ),
+        ];
+      }),
+    drawSunflowerHead(random, head),
   ];
 }
 
 export const picture: Picture = {
-  description:
-    "朝顔の垣根の前に打ち水の手桶と柄杓が置かれ、濡れた土から湯気が立つなかを赤い蟹が歩いています。",
+  description: "夕凪の海に赤い日がにじみ、ひまわりの咲く畑では、濡れた土から熱気が立ちのぼっています。",
   draw: (random) => [
-    drawBand(0, 400, [
-      [0, INK.ochre],
-      [0.17, INK.moon],
-      [0.18, INK.aqua],
-      [0.36, INK.teal],
-      [0.48, INK.rust],
-      [0.68, INK.brown],
-      [1, INK.bark],
-    ]),
-    drawRipples(random, { top: 76, bottom: 130 }, 24, INK.moon),
-    drawRepeated(420, (index) => {
-      const x = random(-10, 610);
-      const hedgeTop = 120 - Math.max(0, x - 260) * 0.5;
-      return drawGroup(
-        { x, y: random(Math.max(hedgeTop, 0), 190), rotationDeg: random(-160, -20) },
-        drawShape(
-          "M-16 0Q0-15 20 0Q0 15-16 0Z",
-          mixInks(INK.pine, INK.green, random(0, index / 420)),
-          0.5,
-          INK.pine,
-        ),
-      );
+    drawCalmSea(random),
+    drawWetField(random),
+    drawVapor(random),
+    drawSunflower(random, "M60 420C50 280 20 130 62 150", {
+      x: 70,
+      y: 160,
+      rotationDeg: -38,
+      scale: 0.72,
+      scaleY: 0.7,
     }),
-    drawFence(random),
-    drawRepeated(130, () =>
-      drawStroke(
-        `M${random(0, 600)} ${random(196, 210)}q0-14 ${random(-14, 14)} ${random(-48, -18)}`,
-        [3.4, 0],
-        mixInks(INK.green, INK.paleGreen, random()),
-      ),
-    ),
-    drawRepeated(7, (index) =>
-      drawLine(`M${330 + index * 44} 170c-24-30 22-50 0-80s18-50 4-80`, 1.2, INK.green),
-    ),
-    drawRepeated(44, () =>
-      drawMorningGloryLeaf(
-        {
-          x: 620 - random() ** 1.4 * 290,
-          y: random(0, 140),
-          rotationDeg: random(-50, 50),
-          scale: random(0.6, 0.95),
-        },
-        mixInks(INK.green, INK.leaf, random(0.4, 1)),
-      ),
-    ),
-    [
-      [400, 70],
-      [492, 112],
-      [530, 50],
-      [448, 26],
-    ].map(([x, y]) => drawMorningGlory({ x, y, rotationDeg: random(-40, 40), scaleY: 0.85 })),
-    drawSpecks(random, { top: 220, bottom: 400 }, 320, 1.6, INK.rust),
-    drawShape(
-      "M290 346C310 326 380 336 420 322S560 312 580 336 520 356 500 372 400 392 350 378 270 366 290 346Z",
-      createGradient([
-        [0, INK.moon],
-        [0.4, INK.paleBlue],
-        [1, INK.slate],
-      ]),
-    ),
-    [54, 70].map((radius) => drawLine(createEllipsePath(440, 350, radius, radius / 4), 0.7, INK.white)),
-    [
-      { x: 520, y: 228, scale: 0.65 },
-      { x: 420, y: 268 },
-      { x: 180, y: 340, scale: 1.7 },
-    ].map((transform) =>
-      drawGroup(
-        transform,
-        drawShape("M-72 0V9L-52 23-8 28 44 23 70 7 72-4Z", INK.black),
-        drawShape(
-          "M-72 0Q-68-12-46-16L-14-17Q16-24 44-19L72-4Q62 8 42 14L-8 19Q-34 16-52 13Z",
-          createBokashi(INK.gray, INK.slate),
-          0.9,
-        ),
-        drawSpecks(random, { top: -12, bottom: 10, left: -54, right: 54 }, 60, 0.8, INK.mist),
-      ),
-    ),
-    STEAM_PATHS.map((path) => [
-      drawGroup({ opacity: 0.45 }, drawBlurred(7, drawStroke(path, [14, 40, 26, 0], INK.white))),
-      [-9, 0, 8].map((x) =>
-        drawGroup({ x, y: x * 1.5, opacity: 0.4 }, drawStroke(path, [0, 2, 1.2, 0], INK.white)),
-      ),
-    ]),
-    drawGroup({ x: 186, y: 190, scale: 1.16 }, drawBucket(random)),
-    drawGroup({ x: 450, y: 238, rotationDeg: -6 }, drawLadle()),
-    drawGroup({ x: 440, y: 332, rotationDeg: -8, scale: 1.05 }, drawCrab()),
+    drawSunflower(random, "M196 420C190 280 150 100 216 140", {
+      x: 222,
+      y: 150,
+      rotationDeg: -42,
+      scale: 1.1,
+      scaleY: 0.78,
+    }),
   ],
 };

@@ -10,6 +10,7 @@ import {
   drawLine,
   drawRepeated,
   drawRipples,
+  drawSailboat,
   drawShape,
   drawStroke,
   INK,
@@ -125,15 +126,6 @@ function drawHouse(transform: Transform): Layer {
     drawShape(roof, createBokashi(INK.gray, INK.indigo), 1),
     drawRepeated(17, (index) => drawLine(`M${index * 6.2 - 50} 1L${index * 8.4 - 67} 31`, 1, INK.night)),
     drawLine("M-54-4l2 4H52l2-4", 4, INK.night),
-  );
-}
-
-function drawSailboat(transform: Transform): Layer {
-  return drawGroup(
-    transform,
-    drawShape("M-12-6Q0-22-10-38H14Q26-22 14-6Z", INK.white, 0.7),
-    drawLine("M-3-6Q9-22-2-38M6-6Q18-22 6-38M2-38v-5", 0.5),
-    drawShape("M-24-7Q0-2 30-9L20 2H-18Z", INK.bark),
   );
 }
 

@@ -6,6 +6,7 @@ import {
   drawCircle,
   drawGroup,
   drawLine,
+  drawPinePad,
   drawRepeated,
   drawRipples,
   drawShape,
@@ -95,19 +96,15 @@ function drawPineBough(random: Random): Layer {
     [6, 110],
   ];
   return [
-    ["M-10 60C30 40 60 66 100 46S150 60 180 50", "M20 52C40 100 90 84 130 98", "M90 50L98 24"].map((path) =>
-      drawStroke(path, [9, 5, 2], INK.bark),
-    ),
+    [
+      "M-10 60C30 40 60 66 100 46S150 60 180 50",
+      "M20 52C40 100 90 84 130 98",
+      "M90 50L98 20",
+      "M30 50L26 28",
+      "M24 62Q24 96 6 110",
+    ].map((path) => drawStroke(path, [9, 5, 2], INK.bark)),
     clusters.map(([x, y]) =>
-      drawRepeated(13, () =>
-        drawGroup(
-          { x: x + random(-30, 30), y: y + random(-6, 6), rotationDeg: random(-16, 16) },
-          drawShape("M-12-2Q0-20 12-2L0 2Z", mixInks(INK.green, INK.gray, 0.4)),
-          drawRepeated(11, (index) =>
-            drawGroup({ rotationDeg: index * 15 - 75 }, drawLine("M0 1v-17", 0.7, INK.pine)),
-          ),
-        ),
-      ),
+      drawPinePad(random, [x, y + 2], 64, INK.pine, mixInks(INK.green, INK.mist, 0.4)),
     ),
   ];
 }

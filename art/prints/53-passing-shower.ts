@@ -8,6 +8,7 @@ import {
   drawClipped,
   drawGroup,
   drawLine,
+  drawRain,
   drawRepeated,
   drawRipples,
   drawShape,
@@ -201,14 +202,7 @@ export const picture: Picture = {
     drawGroup({ x: 206, y: 346, scale: 1.04 }, drawWoman(), drawUmbrella()),
     drawGroup(
       { opacity: 0.7 },
-      drawRepeated(170, () => {
-        const length = random(50, 130);
-        return drawStroke(
-          `M${random(0, 660)} ${random(-60, 340)}l${-length * 0.2} ${length}`,
-          [0, 0.9, 0],
-          INK.white,
-        );
-      }),
+      drawRain(random, { top: -60, bottom: 340, left: 0, right: 660 }, 150, -0.2, INK.white),
     ),
   ],
 };

@@ -6,133 +6,146 @@ import {
   drawBand,
   drawCircle,
   drawClipped,
+  drawGrassBlades,
   drawGroup,
+  drawHaze,
   drawLine,
+  drawPebbles,
   drawRepeated,
-  drawRipples,
   drawShape,
   drawSpecks,
+  drawStreaks,
   drawStroke,
+  drawWoodedHill,
   INK,
   mixInks,
+  offsetPoint,
   samplePath,
   type Layer,
   type Picture,
-  type Point,
   type Random,
   type Transform,
 } from "../toolkit";
 
-const SOIL = mixInks(INK.bark, INK.brown, 0.4);
 const BIRD_BODY =
   "M-48 -78C-44 -94 -24 -100 -10 -88C2 -76 26 -68 44 -46L58 -32C40 -28 24 -16 2 -16C-28 -16 -48 -40 -47 -68Z";
+const MAPLE_LEAF =
+  "M0 0L-20 8L-13 -3L-36 -12L-15 -16L-28 -40L-7 -27L0 -54L7 -27L28 -40L15 -16L36 -12L13 -3L20 8Z";
 
-function drawShore(random: Random): Layer {
+function drawDawn(random: Random): Layer {
   return [
-    drawBand(0, 140, [
-      [0, INK.paleBlue],
-      [0.5, INK.paper],
-      [1, INK.peach],
+    drawBand(0, 170, [
+      [0, mixInks(INK.blue, INK.lavender, 0.4)],
+      [0.6, INK.pink],
+      [1, INK.moon],
     ]),
-    drawShape("M-10 138V112C30 100 60 108 90 118S160 128 200 138Z", mixInks(INK.slate, INK.lavender, 0.5)),
-    drawBand(136, 200, [
-      [0, INK.indigo],
-      [1, INK.paleBlue],
+    drawHaze([170, 150], 150, 90, INK.white, 0.8),
+    drawCircle(170, 146, 24, createBokashi(INK.orange, INK.peach)),
+    drawBand(158, 200, [
+      [0, mixInks(INK.blue, INK.lavender, 0.5)],
+      [1, INK.mist],
     ]),
-    drawRipples(random, { top: 140, bottom: 170 }, 16, INK.peach),
-    drawShape(
-      "M-10 176C140 166 300 184 610 170V410H-10Z",
-      createGradient([
-        [0, INK.mist],
-        [0.14, INK.brown],
-        [0.5, INK.bark],
-        [1, INK.black],
-      ]),
+    drawStreaks(random, { top: 160, bottom: 184, left: 150, right: 190 }, 10, 50, INK.moon),
+    drawWoodedHill(
+      random,
+      "M400 168Q480 150 530 128T620 116",
+      186,
+      mixInks(INK.slate, INK.lavender, 0.6),
+      INK.mist,
     ),
-    drawSpecks(random, { top: 178, bottom: 400 }, 420, 1.2, INK.gray),
+    drawBand(184, 400, [
+      [0, INK.mist],
+      [0.18, mixInks(INK.lavender, INK.brown, 0.5)],
+      [0.55, INK.bark],
+      [1, INK.night],
+    ]),
+    drawGrassBlades(random, { top: 186, bottom: 206, left: 0, right: 600 }, 130, 18, [INK.white, INK.sand]),
+    drawPebbles(
+      random,
+      { top: 214, bottom: 405, left: 0, right: 600 },
+      380,
+      mixInks(INK.lavender, INK.brown, 0.5),
+      INK.black,
+    ),
+    drawSpecks(random, { top: 200, bottom: 400 }, 380, 1, INK.paleBlue),
   ];
 }
 
 function drawSoilCrumb(random: Random, x: number, y: number, radius: number): Layer {
-  const corners = samplePath(createEllipsePath(x, y, radius, radius * 0.7), 8)
-    .slice(1)
-    .map((point): Point => [point.x + random(-0.25, 0.25) * radius, point.y + random(-0.25, 0.25) * radius]);
+  const corners = [0, 60, 120, 180, 240, 300].map((angleDeg) =>
+    offsetPoint({ x, y }, angleDeg, radius * random(0.6, 1.2)),
+  );
+  const outline = createSplinePath(corners, true);
   return [
-    drawShape(createSplinePath(corners, true), mixInks(SOIL, INK.rust, random(0, 0.5)), 0.7),
-    drawLine(`M${corners.slice(3, 6).join("L")}`, 1, INK.mist),
+    drawGroup({ y: -0.8 }, drawShape(outline, INK.mist)),
+    drawShape(outline, mixInks(INK.bark, INK.rust, random(0, 0.45))),
   ];
 }
 
-/** Draws a glassy bundle of ice fibers that rises from the origin to a broken top. */
-function drawIceColumn(random: Random, transform: Transform, height: number): Layer {
-  const bend = random(-5, 5);
-  const tint = mixInks(INK.paleBlue, INK.aqua, random(0, 0.5));
+/** Draws `count` bundles of ice needles that stand on `baseline`, each lifting a cap of soil. */
+function drawNeedleIce(random: Random, baseline: string, count: number, maxHeight: number): Layer {
+  const width = maxHeight / 5;
+  return samplePath(baseline, count).map(({ x, y, progress }) => {
+    const height = maxHeight * random(0.8, 1) * (0.45 + 0.55 * Math.sin(progress * Math.PI));
+    const lean = height * (random(-0.12, 0.12) + (progress - 0.5) * 0.3);
+    const baseY = y + random(-0.45, 0.45) * width;
+    return [
+      drawHaze([x, baseY], width * 1.6, width / 2, INK.paleBlue, 0.3),
+      drawStroke(
+        `M${x} ${baseY}q0 ${-height * 0.6} ${lean} ${-height}`,
+        [width * 1.1, width * 1.1],
+        createGradient([
+          [0, INK.paleBlue],
+          [0.6, INK.blue],
+          [1, INK.indigo, 0.4],
+        ]),
+      ),
+      drawRepeated(9, (index) => {
+        const needle = `M${x + (index / 8 - 0.5) * width} ${baseY + random(-2, 2)}q0 ${-height * 0.6} ${lean} ${-height}`;
+        const color = mixInks(INK.white, mixInks(INK.paleBlue, INK.blue, 0.35), random() ** 2);
+        return drawStroke(
+          needle,
+          [0, random(0.02, 0.14) * width, random(0.04, 0.14) * width],
+          createGradient([
+            [0, INK.white],
+            [0.45, color],
+            [1, INK.paleBlue, 0.5],
+          ]),
+        );
+      }),
+      drawStroke(
+        `M${x + lean / 2 - width / 2} ${baseY - height * random(0.3, 0.6)}l${width} ${random(-2, 2)}`,
+        [0, width / 16, 0],
+        INK.white,
+      ),
+      drawRepeated(26, () =>
+        drawSoilCrumb(
+          random,
+          x + lean + random(-0.7, 0.7) * width,
+          baseY - height - random(-0.1, 0.4) * width,
+          width * random(0.06, 0.2),
+        ),
+      ),
+    ];
+  });
+}
+
+function drawFrostedLeaf(random: Random, transform: Transform, color: string): Layer {
   return drawGroup(
     transform,
-    drawShape(
-      `M-7 0Q${bend - 7} ${-height / 2} -8 ${-height}l4 -5l2 4l4 -8l3 7l3 -2Q${bend + 7} ${-height / 2} 6 1L0 4Z`,
-      createGradient([
-        [0, INK.white],
-        [0.3, tint],
-        [0.8, INK.blue, 0.9],
-        [1, INK.indigo, 0.7],
-      ]),
-      0.6,
-      INK.white,
+    drawStroke("M0 0q2 14 10 24", [1.6, 1], color),
+    drawShape(MAPLE_LEAF, createBokashi(color, INK.orange), 0.7, INK.white),
+    drawLine("M0 -48V-4L-25 -36M-31 -12L0 -4L31 -12M0 -4L25 -36M-16 6L0 -4L16 6", 0.6, INK.moon),
+    samplePath(MAPLE_LEAF, 150).map(({ x, y }) =>
+      drawCircle(x + random(-1, 1), y + random(-1, 1), random(0.3, 0.9), INK.white),
     ),
-    drawRepeated(5, (index) =>
-      drawStroke(
-        `M${index * 2.6 - 6} ${-height}q${bend} ${height / 2} 0 ${height * random(0.5, 1)}`,
-        [0.4, random(0.5, 2.2), 0],
-        index === 3 ? INK.blue : INK.white,
-      ),
-    ),
-    drawLine(`M${bend / 2 - 7} ${-height * random(0.3, 0.6)}l6 2l7 -3`, 0.7, INK.white),
   );
-}
-
-/** Draws a frosted crust of soil, whose front edge is `edge`, lifted by ice columns of `height`. */
-function drawLiftedCrust(random: Random, edge: string, count: number, height: number, scale: number): Layer {
-  const samples = samplePath(edge, count);
-  return [
-    samples.map(({ x, y }) =>
-      drawIceColumn(random, { x, y: y + height * scale, scale, rotationDeg: random(-6, 6) }, height - 2),
-    ),
-    [22, 15, 8, 0].map((depth) =>
-      samples.map(({ x, y }) => [
-        drawSoilCrumb(
-          random,
-          x + random(-6, 6) * scale,
-          y - (depth * 0.6 + random(0, 4)) * scale,
-          random(6, 11) * scale,
-        ),
-        drawSoilCrumb(random, x + random(-9, 9) * scale, y - depth * 0.6 * scale, random(2, 4) * scale),
-      ]),
-    ),
-    samples.map(({ x, y, index }) => [
-      index % 2
-        ? drawIceColumn(
-            random,
-            { x, y: y + (height + 8) * scale, scale: scale * 0.8, rotationDeg: random(-16, 16) },
-            height * random(0.25, 0.75),
-          )
-        : "",
-      drawRepeated(4, () =>
-        drawSoilCrumb(
-          random,
-          x + random(-10, 10) * scale,
-          y + (height + random(6, 16)) * scale,
-          random(2, 5) * scale,
-        ),
-      ),
-    ]),
-  ];
 }
 
 /** Draws a male Daurian redstart, with its feet at the origin. */
 function drawRedstart(): Layer {
   return drawGroup(
-    { x: 352, y: 190, scale: 1.3 },
+    { x: 404, y: 222, scale: 1.15 },
     drawLine("M-2 -18L-10 0m-9 2l9 -2l7 2M12 -20L8 1m-9 2l9 -2l7 2", 1.7),
     drawShape("M44 -44L104 -16L100 -8L40 -28Z", INK.orange, 0.8),
     drawStroke("M50 -41L104 -15", [3, 5, 4], INK.bark),
@@ -171,35 +184,26 @@ function drawRedstart(): Layer {
   );
 }
 
-function drawOakLeaf(transform: Transform): Layer {
-  return drawGroup(
-    transform,
-    drawShape(
-      "M0 0Q10 -14 20 -9Q28 -26 42 -16Q54 -32 66 -19Q82 -26 84 -11Q104 -4 86 9Q84 24 68 18Q56 30 44 15Q28 24 22 9Q10 13 0 0Z",
-      createBokashi(INK.ochre, INK.rust, 0),
-      1.8,
-      INK.white,
-    ),
-    drawLine(
-      "M-12 1L90 0M20 0l14 -15M20 0l14 14M40 0l18 -20M40 0l18 19M60 0l18 -15M60 0l17 14",
-      0.9,
-      INK.moon,
-    ),
-  );
-}
-
 export const picture: Picture = {
-  description: "冷えこんだ朝の海辺で霜柱が黒い土を持ち上げ、その上にじょうびたきがとまっています。",
+  description: "朝日の差す海辺で細い霜柱が土を持ち上げ、霜のついた紅葉のそばに、じょうびたきが降りています。",
   draw: (random) => [
-    drawShore(random),
-    drawLiftedCrust(random, "M-10 188Q50 180 120 190", 22, 50, 0.36),
-    drawLiftedCrust(random, "M500 200Q560 188 610 194", 16, 56, 0.45),
-    drawLiftedCrust(random, "M-10 244Q30 232 84 246", 8, 60, 0.8),
-    drawLiftedCrust(random, "M150 226C220 190 330 204 450 222", 15, 84, 1.4),
+    drawDawn(random),
+    drawNeedleIce(random, "M-20 222Q120 214 290 220", 56, 20),
+    drawNeedleIce(random, "M470 232Q550 226 640 234", 28, 24),
+    drawShape(
+      "M330 250Q360 220 410 221T490 250Z",
+      createGradient([
+        [0, INK.brown],
+        [1, INK.brown, 0],
+      ]),
+    ),
     drawRedstart(),
-    drawOakLeaf({ x: 40, y: 374, rotationDeg: -12, scale: 1.15, scaleY: 0.75 }),
-    drawIceColumn(random, { x: 380, y: 378, rotationDeg: 80, scale: 1.2 }, 56),
-    drawIceColumn(random, { x: 330, y: 384, rotationDeg: -76 }, 40),
-    drawLiftedCrust(random, "M530 304Q570 284 620 290", 5, 60, 1.5),
+    drawNeedleIce(random, "M-40 276Q60 262 190 262", 24, 44),
+    drawNeedleIce(random, "M380 304Q500 290 640 306", 24, 54),
+    drawNeedleIce(random, "M70 326Q220 346 380 330", 15, 116),
+    drawNeedleIce(random, "M170 378Q270 390 380 376", 19, 50),
+    drawFrostedLeaf(random, { x: 520, y: 372, rotationDeg: 70, scale: 0.9 }, INK.ochre),
+    drawFrostedLeaf(random, { x: 452, y: 360, rotationDeg: 24, scale: 1.15, scaleY: 0.8 }, INK.crimson),
+    drawFrostedLeaf(random, { x: 112, y: 376, rotationDeg: -50, scale: 0.85 }, INK.vermilion),
   ],
 };

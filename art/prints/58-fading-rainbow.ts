@@ -5,7 +5,7 @@ import {
   drawClipped,
   drawCloudBank,
   drawGroup,
-  drawLine,
+  drawPinePad,
   drawRepeated,
   drawRipples,
   drawShape,
@@ -80,15 +80,7 @@ function drawSeaStack(random: Random): Layer {
       { x: 548, y: 122 },
       { x: 520, y: 122 },
       { x: 526, y: 84 },
-    ].map(({ x, y }) =>
-      drawRepeated(34, () =>
-        drawLine(
-          `M${x + random(-18, 18)} ${y + random(-3, 3)}m-5 -4l5 4l0 -7m0 7l5 -6m-5 6l8 -2`,
-          1,
-          INK.pine,
-        ),
-      ),
-    ),
+    ].map(({ x, y }) => drawPinePad(random, [x, y + 2], 40, INK.pine, INK.green)),
   ];
 }
 

@@ -140,10 +140,10 @@ function drawBasket(): Layer {
     drawShape(bowl, INK.brown),
     drawClipped(
       bowl,
-      drawRepeated(50, (row) =>
+      drawRepeated(34, (row) =>
         drawRepeated(11, (column) => {
-          const strip = `M${column * 32 - 176 + (row % 2) * 16} ${row * 6 - 150}q15-2 30 0`;
-          return drawStroke(strip, [3, 5.4, 5.4, 3], mixInks(INK.ochre, INK.rust, ((row * 7) % 5) / 9));
+          const strip = `M${column * 32 - 176 + (row % 2) * 16} ${row * 9 - 150}q15-2 30 0`;
+          return drawStroke(strip, [5, 8.2, 8.2, 5], mixInks(INK.ochre, INK.rust, ((row * 7) % 5) / 9));
         }),
       ),
       drawShape(

@@ -54,7 +54,7 @@ function drawNightSky(random: Random): Layer {
     ]),
     drawRepeated(16, (index) =>
       drawStroke(
-        `M${466 + random(-8, 4) - index * 0.5} ${194 + index * 5}h${random(14, 26) + index}`,
+        `M${470 + random(-8, 4) - index * 0.5} ${194 + index * 5}h${random(14, 26) + index}`,
         [0, 1.6, 0],
         INK.moon,
       ),
@@ -177,7 +177,7 @@ function drawFrozenPool(random: Random): Layer {
 
 function drawTraveler(): Layer {
   return drawGroup(
-    { x: 516, y: 356, scale: 0.9 },
+    { x: 512, y: 362, scale: 1.1 },
     drawCircle(
       -22,
       -18,

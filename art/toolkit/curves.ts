@@ -1,4 +1,4 @@
-import { createSplinePath, samplePath, type Point } from "./geometry";
+import { createSplinePath, interpolateValues, samplePath, type Point } from "./geometry";
 import type { Random } from "./random";
 
 /** Parses `coordinates`, written "x y, x y". */
@@ -41,4 +41,13 @@ export function createScallopedPath(random: Random, outline: string, count: numb
     return `A${radius} ${radius} 0 0 1 ${x} ${y}`;
   });
   return `M${points[0].x} ${points[0].y}${arcs.join("")}Z`;
+}
+
+/** Returns a curve beside `path`, at a distance interpolated across `offsets`. Positive is right of travel. */
+export function createParallelPath(path: string, offsets: readonly number[]): string {
+  return createSplinePath(
+    samplePath(path, 41).map((sample) =>
+      offsetPoint(sample, sample.angleDeg + 90, interpolateValues(offsets, sample.progress)),
+    ),
+  );
 }

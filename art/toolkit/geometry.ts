@@ -48,15 +48,19 @@ export function createEllipsePath(x: number, y: number, radiusX: number, radiusY
   return `M${x - radiusX} ${y}a${radii} 0 1 0 ${radiusX * 2} 0a${radii} 0 1 0 ${-radiusX * 2} 0Z`;
 }
 
+/** Interpolates linearly across evenly spaced `values`; `progress` runs from 0 to 1. */
+export function interpolateValues(values: readonly number[], progress: number): number {
+  const position = progress * (values.length - 1);
+  const lower = Math.floor(position);
+  return values[lower] + (values[Math.ceil(position)] - values[lower]) * (position - lower);
+}
+
 /** Returns the closed outline of `path` with a width interpolated across `widths`. */
 export function createStrokeOutline(path: string, widths: readonly number[]): string {
   const leftEdge: string[] = [];
   const rightEdge: string[] = [];
   for (const { x, y, angleDeg, progress } of samplePath(path, 41)) {
-    const position = progress * (widths.length - 1);
-    const lower = Math.floor(position);
-    const upper = Math.ceil(position);
-    const halfWidth = (widths[lower] + (widths[upper] - widths[lower]) * (position - lower)) / 2;
+    const halfWidth = interpolateValues(widths, progress) / 2;
     const offsetX = -Math.sin((angleDeg * Math.PI) / 180) * halfWidth;
     const offsetY = Math.cos((angleDeg * Math.PI) / 180) * halfWidth;
     leftEdge.push(`${(x + offsetX).toFixed(2)} ${(y + offsetY).toFixed(2)}`);

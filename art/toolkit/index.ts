@@ -9,5 +9,6 @@ export * from "./picture";
 export * from "./plants";
 export * from "./random";
 export * from "./scenery";
+export * from "./structures";
 export * from "./water";
 export * from "./weather";

@@ -2,15 +2,18 @@ import {
   createBokashi,
   createGradient,
   drawClipped,
+  drawGroup,
   drawLine,
   drawRepeated,
   drawShape,
   drawStroke,
   type Layer,
 } from "./brushes";
-import { samplePath } from "./geometry";
+import { createScallopedPath, offsetPoint } from "./curves";
+import { createSplinePath, samplePath } from "./geometry";
 import { INK, mixInks } from "./palette";
 import type { Random } from "./random";
+import type { Area } from "./scenery";
 
 /** Draws `outline` as a rock with a broken edge, and with facets and cracks scattered over its bounds. */
 export function drawRock(random: Random, outline: string, litColor: string, shadeColor: string): Layer {
@@ -44,4 +47,45 @@ export function drawRock(random: Random, outline: string, litColor: string, shad
     drawClipped(edge, facets),
     drawLine(edge, 1.2, keyColor),
   ];
+}
+
+/** Draws a hill below `ridge`, which runs left to right, as rows of tree crowns down to `baseY`. */
+export function drawWoodedHill(
+  random: Random,
+  ridge: string,
+  baseY: number,
+  topColor: string,
+  baseColor: string,
+): Layer {
+  const [start, end] = samplePath(ridge, 2);
+  const samples = samplePath(ridge, 12);
+  return [1, 0.68, 0.38].map((heightRatio) => {
+    const row = createSplinePath(
+      samples.map(({ x, y }) => [x, baseY - (baseY - y) * heightRatio * random(0.85, 1.1)]),
+    );
+    const crowns = createScallopedPath(random, row, Math.round((end.x - start.x) / 6));
+    return drawShape(crowns.replace("Z", `V${baseY}H${start.x}Z`), createBokashi(topColor, baseColor));
+  });
+}
+
+/** Scatters pebbles or clods, lit from above, that grow toward the bottom of `area`. */
+export function drawPebbles(
+  random: Random,
+  area: Required<Area>,
+  count: number,
+  litColor: string,
+  shadeColor: string,
+): Layer {
+  return drawRepeated(count, (index) => {
+    const proximity = index / count;
+    const center = { x: random(area.left, area.right), y: area.top + proximity * (area.bottom - area.top) };
+    const radius = 1.5 + random() ** 3 * (3 + proximity * 9);
+    const corners = [0, 60, 120, 180, 240, 300].map((angleDeg) =>
+      offsetPoint({ x: 0, y: 0 }, angleDeg, radius * random(0.7, 1.2)),
+    );
+    return drawGroup(
+      { ...center, scaleY: 0.6 },
+      drawShape(createSplinePath(corners, true), createBokashi(litColor, shadeColor), 0.5, shadeColor),
+    );
+  });
 }

@@ -1,8 +1,18 @@
-import { createGradient, drawBlurred, drawGroup, drawShape, type Layer } from "./brushes";
+import {
+  createGradient,
+  createRadialGradient,
+  drawBlurred,
+  drawGroup,
+  drawRepeated,
+  drawShape,
+  drawStroke,
+  type Layer,
+} from "./brushes";
 import { createScallopedPath } from "./curves";
-import { createEllipsePath, createSplinePath, samplePath } from "./geometry";
+import { createEllipsePath, createSplinePath, samplePath, type Point } from "./geometry";
 import { INK, mixInks } from "./palette";
 import type { Random } from "./random";
+import type { Area } from "./scenery";
 
 /** Draws a cloud below `ridge`, which runs left to right, fading out toward its base. */
 export function drawCloud(random: Random, ridge: string, litColor: string, baseColor: string): Layer {
@@ -34,4 +44,37 @@ export function drawCloudBank(random: Random, edge: string, color: string): Laye
       ]),
     ),
   ];
+}
+
+/** Scatters streaks of rain that start in `area`; `slant` is the x distance per unit of fall. */
+export function drawRain(
+  random: Random,
+  area: Required<Area>,
+  count: number,
+  slant: number,
+  color: string,
+): Layer {
+  return drawRepeated(count, () => {
+    const length = random(70, 170);
+    const start = `M${random(area.left, area.right)} ${random(area.top, area.bottom)}`;
+    return drawStroke(`${start}l${length * slant} ${length}`, [0, 0.9, 0], color);
+  });
+}
+
+/** Draws an ellipse that fades from `opacity` at its center to nothing: mist, a halo or a soft shadow. */
+export function drawHaze(
+  [x, y]: Point,
+  radiusX: number,
+  radiusY: number,
+  color: string,
+  opacity: number,
+): Layer {
+  return drawShape(
+    createEllipsePath(x, y, radiusX, radiusY),
+    createRadialGradient([
+      [0, color, opacity],
+      [0.45, color, opacity * 0.65],
+      [1, color, 0],
+    ]),
+  );
 }
