@@ -1,5 +1,5 @@
-import { createAudioOutput } from "@/services/device/audioOutput";
 import type { HapticName, Services } from "@/services/types";
+import { browserAudio } from "./browserAudio";
 import { browserPdfOutput } from "./browserPdfOutput";
 import { browserStorage } from "./browserStorage";
 import { getPreviewOptions } from "./previewOptions";
@@ -9,13 +9,20 @@ export const hapticLog: HapticName[] = [];
 
 let widgetSnapshot: string | null = null;
 
+function getPreviewTime(): number {
+  const { clockOffsetMs, failRender } = getPreviewOptions();
+  if (failRender) throw new Error("failRender is true");
+  return Date.now() + clockOffsetMs;
+}
+
 export const browserServices: Services = {
-  clock: { now: () => Date.now() + getPreviewOptions().clockOffsetMs },
+  clock: { now: getPreviewTime },
   storage: browserStorage,
   random: Math.random,
   haptics: { play: (name) => hapticLog.push(name) },
-  audio: createAudioOutput(),
+  audio: browserAudio,
   pdf: browserPdfOutput,
+  formModifiers: { group: [], linkRow: [], createSwitchModifiers: () => [] },
   widgets: {
     readSnapshot: async () => widgetSnapshot,
     writeSnapshot: async (json) => {

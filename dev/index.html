@@ -26,6 +26,14 @@
       input:focus-visible {
         outline: none;
       }
+      /* A native form puts a switch at the end of its row, and has rows of at least 44 pt. */
+      label {
+        flex: 1;
+        justify-content: space-between;
+      }
+      button {
+        min-height: 44px;
+      }
       select {
         margin: 0 10px;
       }

@@ -5,6 +5,7 @@ import { createElement, type ReactElement } from "react";
 import { App } from "@/shell/App";
 import { fonts } from "@/ui/theme";
 import { browserServices } from "./browserServices";
+import { cancelClickAfterGesture } from "./cancelClickAfterGesture";
 import { previewApi } from "./previewApi";
 
 /** A phone build embeds these files natively; the browser has to load them. */
@@ -21,4 +22,5 @@ function PreviewApp(): ReactElement | null {
 }
 
 window.preview = previewApi;
+cancelClickAfterGesture();
 registerRootComponent(PreviewApp);

@@ -8,6 +8,8 @@ export interface PreviewOptions {
   failingReadPrefix: string | null;
   /** Leaves the listing of keys pending, to show loading states. */
   stallKeyListing: boolean;
+  /** Makes the clock throw during a render, to show the recovery screen. */
+  failRender: boolean;
 }
 
 export const PREVIEW_OPTIONS_KEY = "preview-options";
@@ -18,6 +20,7 @@ const DEFAULT_OPTIONS: PreviewOptions = {
   failWrites: false,
   failingReadPrefix: null,
   stallKeyListing: false,
+  failRender: false,
 };
 
 export function getPreviewOptions(): PreviewOptions {

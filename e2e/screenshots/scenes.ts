@@ -26,8 +26,7 @@ function createCrowdedItems(date: string, yearAgoDate: string): Record<string, s
   return items;
 }
 
-const scrollToEnd = (preview: Preview) =>
-  preview.page.mouse.move(10, 300).then(() => preview.page.mouse.wheel(0, 4000));
+const scrollToEnd = (preview: Preview) => preview.scrollToEnd();
 const tap = (name: string | RegExp) => (preview: Preview) => preview.getButton(name).tap();
 const typeLine = (preview: Preview, text: string) => preview.page.getByRole("textbox").fill(text);
 const editor = { items: undrawn, path: `/line/${TODAY}` };
@@ -112,6 +111,7 @@ export const SCENES: Record<string, Scene> = {
   "settings-invalid": { items: { settings: "{" }, path: "/settings" },
   about: { path: "/about" },
   "about-end": { path: "/about", act: scrollToEnd },
+  "render-error": { failRender: true },
   "not-found": { path: "/unknown" },
   "clock-out-of-range": { japanTime: "2101-01-01T09:00:00" },
 };

@@ -1,4 +1,5 @@
 import { test } from "../support/preview";
+import { PDF_SCENES } from "./pdfScenes";
 import { SCENES } from "./scenes";
 
 const DEVICES = [
@@ -7,19 +8,17 @@ const DEVICES = [
   { name: "430x932", width: 430, height: 932, insets: { top: 59, bottom: 34 }, fontScale: 1 },
   { name: "large-text", width: 390, height: 844, insets: { top: 47, bottom: 34 }, fontScale: 2 },
 ];
-/** Longer than every transition in the app. */
-const SETTLE_TIME_MS = 1000;
 
 for (const { name: deviceName, width, height, insets, fontScale } of DEVICES) {
   test.describe(deviceName, () => {
     test.use({ viewport: { width, height }, deviceScaleFactor: 2 });
 
-    for (const [sceneName, { act, ...launchOptions }] of Object.entries(SCENES)) {
+    for (const [sceneName, { act, ...launchOptions }] of Object.entries({ ...SCENES, ...PDF_SCENES })) {
       test(sceneName, async ({ preview, page }) => {
         await preview.session.send("Emulation.setSafeAreaInsetsOverride", { insets });
         await preview.launch({ ...launchOptions, fontScale });
         await act?.(preview);
-        await page.waitForTimeout(SETTLE_TIME_MS);
+        await preview.waitForTransitions();
         await page.screenshot({ path: `output/screenshots/${deviceName}/${sceneName}.png` });
       });
     }

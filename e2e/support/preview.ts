@@ -75,6 +75,25 @@ export class Preview {
     return this.page.getByRole("button", { name, exact: true }).last();
   }
 
+  /** The date button of the sheet that is on top, for a label that starts with `dateLabel`. */
+  getSheetDate(dateLabel: string): Locator {
+    return this.getButton(new RegExp(`^${dateLabel}、`));
+  }
+
+  listHaptics() {
+    return this.page.evaluate(() => window.preview.hapticLog);
+  }
+
+  /** Waits out the longest transition, before a test asserts that something did not happen. */
+  waitForTransitions() {
+    return this.page.waitForTimeout(1000);
+  }
+
+  async scrollToEnd() {
+    await this.page.mouse.move(10, 300);
+    await this.page.mouse.wheel(0, 4000);
+  }
+
   async getCenter(locator: Locator): Promise<Point> {
     const box = (await locator.boundingBox())!;
     return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
@@ -107,6 +126,11 @@ export class Preview {
     );
   }
 
+  async swipeUp(distance: number) {
+    await this.liftSheet(distance);
+    await this.releaseTouch();
+  }
+
   /** Presses the top of the moon and circles it clockwise by `angleDeg`, without releasing. */
   async turnMoon(angleDeg: number, { stepDeg = 6, radius = 44 } = {}) {
     const center = await this.getCenter(this.page.getByRole("slider", { name: "月" }).last());
@@ -115,9 +139,13 @@ export class Preview {
       y: center.y - distance * Math.cos((deg * Math.PI) / 180),
     });
     const stepCount = Math.ceil(Math.abs(angleDeg) / stepDeg);
-    await this.pressTouch(getPoint(0, 36));
+    // The finger lands on the disc and spirals out to `radius`.
+    const getDistance = (step: number): number => Math.min(36 + step * 8, radius);
+    await this.pressTouch(getPoint(0, getDistance(0)));
     await this.moveTouch(
-      Array.from({ length: stepCount + 1 }, (_, step) => getPoint((angleDeg * step) / stepCount, radius)),
+      Array.from({ length: stepCount + 1 }, (_, step) =>
+        getPoint((angleDeg * step) / stepCount, getDistance(step)),
+      ),
     );
   }
 

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
 
 export function openArchivedSheet(date: string): void {
-  router.push({ pathname: "/archive/sheet/[date]", params: { date } });
+  router.navigate({ pathname: "/archive/sheet/[date]", params: { date } });
 }

@@ -23,6 +23,16 @@ export const MARIA: readonly Mare[] = [
   { x: 0.53, y: 0.24, radiusX: 0.08, radiusY: 0.12 }, // Nectaris
 ];
 
+/** Draws each mare larger, with a radial fade of [offset, opacity], so that neighbors merge as on the real moon. */
+export const MARE_SOFT_EDGE = {
+  scale: 1.4,
+  stops: [
+    [0.35, 0.95],
+    [0.68, 0.6],
+    [1, 0],
+  ],
+} as const;
+
 /**
  * Returns the SVG path of the unlit part of the disc as seen from Japan: a waxing moon is lit on the right.
  * The terminator is a half ellipse whose horizontal radius is |cos(`phaseAngleDeg`)|.

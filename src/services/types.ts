@@ -1,3 +1,5 @@
+import type { SwitchProps } from "@expo/ui";
+
 export interface Clock {
   /** Returns the current instant in epoch milliseconds. */
   now(): number;
@@ -25,17 +27,40 @@ export interface AudioOutput {
   startLoop(): () => void;
 }
 
+export interface PdfDocument {
+  html: string;
+  /** With the `.pdf` extension. */
+  fileName: string;
+  pageSizePt: { width: number; height: number };
+}
+
+export interface SharePdfOptions {
+  /** Once aborted, the share sheet does not open and the rendered file is deleted. */
+  signal: AbortSignal;
+  /** Called when rendering has finished, just before the share sheet opens. */
+  onRendered: () => void;
+}
+
 export interface PdfOutput {
   /** Returns the bytes of a bundled image or font in base64. */
   readAssetBase64(assetModule: number): Promise<string>;
-  /** Renders `html` to a PDF and opens the system share sheet, unless `signal` is aborted first. */
-  sharePdf(html: string, fileName: string, signal: AbortSignal): Promise<void>;
+  /** Renders a PDF and opens the system share sheet. Resolves when the sheet closes, whatever the user chose. */
+  sharePdf(pdfDocument: PdfDocument, options: SharePdfOptions): Promise<void>;
 }
 
 export interface WidgetHost {
   readSnapshot(): Promise<string | null>;
   /** Replaces the snapshot atomically and reloads the widgets. */
   writeSnapshot(snapshot: string): Promise<void>;
+}
+
+type Modifiers = NonNullable<SwitchProps["modifiers"]>;
+
+/** Platform-specific adjustments to the settings form. Their modules load only in a native runtime. */
+export interface FormModifiers {
+  group: Modifiers;
+  linkRow: Modifiers;
+  createSwitchModifiers(label: string): Modifiers;
 }
 
 /** Everything that the app needs from its host. The entry point supplies the implementations. */
@@ -48,4 +73,5 @@ export interface Services {
   audio: AudioOutput;
   pdf: PdfOutput;
   widgets: WidgetHost;
+  formModifiers: FormModifiers;
 }

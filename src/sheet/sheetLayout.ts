@@ -5,6 +5,8 @@ import { MAX_CONTENT_WIDTH } from "@/ui/theme";
 export const PAD_MARGIN = 18;
 /** The distance from the paper's edge to its print. */
 export const SHEET_PADDING = 18;
+/** The space under the pad that its shadow needs inside the scroll view. */
+export const PAD_SHADOW_HEIGHT = 18;
 /** The height that the paper leaves free below it on every screen, so that it keeps its size between them. */
 export const CAPTION_AREA_HEIGHT = 92;
 

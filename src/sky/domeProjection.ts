@@ -10,19 +10,19 @@ export interface DomePoint {
 }
 
 export function getAltitudeRadius(altitudeDeg: number): number {
-  return (DOME_RADIUS * cosDeg(altitudeDeg)) / (1 + sinDeg(altitudeDeg));
+  return DOME_RADIUS * (1 - altitudeDeg / 90);
 }
 
 /**
  * Projects the sky as it is seen looking up with north at the top, so that east is on the left.
- * The projection is stereographic, which keeps the shapes of the constellations.
+ * The projection is azimuthal equidistant: altitude falls evenly from the center to the rim.
  */
 export function projectToDome({ azimuthDeg, altitudeDeg }: HorizontalPosition): DomePoint {
   const radius = getAltitudeRadius(altitudeDeg);
   return { x: -radius * sinDeg(azimuthDeg), y: -radius * cosDeg(azimuthDeg) };
 }
 
-/** Returns the direction on the dome from the moon toward the sun, clockwise from the positive x axis. */
+/** Returns the direction of the moon's lit limb on the dome, clockwise from the positive x axis. */
 export function computeSunwardAngleDeg(moon: HorizontalPosition, sun: HorizontalPosition): number {
   const azimuthDifferenceDeg = sun.azimuthDeg - moon.azimuthDeg;
   // The initial bearing of the great circle, from the zenith's direction toward increasing azimuth.

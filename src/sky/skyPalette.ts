@@ -10,6 +10,7 @@ interface SkyPalette {
   /** The title and the compass points. */
   text: string;
   moonUnlit: string;
+  moonPath: string;
 }
 
 export const SKY_PALETTES: Record<SkyPeriod, SkyPalette> = {
@@ -30,6 +31,7 @@ export const SKY_PALETTES: Record<SkyPeriod, SkyPalette> = {
     ],
     text: "#14263F",
     moonUnlit: "#5A8FB8",
+    moonPath: colors.binding,
   },
   twilight: {
     sky: [
@@ -50,6 +52,7 @@ export const SKY_PALETTES: Record<SkyPeriod, SkyPalette> = {
     ],
     text: "#FFFFFF",
     moonUnlit: "#3B4676",
+    moonPath: colors.moonLit,
   },
   night: {
     sky: [
@@ -68,5 +71,6 @@ export const SKY_PALETTES: Record<SkyPeriod, SkyPalette> = {
     ],
     text: colors.textOnDark,
     moonUnlit: "#2C4468",
+    moonPath: colors.moonLit,
   },
 };

@@ -6,6 +6,9 @@ import { FORMAT_VERSION, type DailyRecordKind, type RecordLocator } from "./reco
 export type StoredRecord<Value> =
   { status: "valid"; value: Value } | { status: "absent" | "invalid"; value?: undefined };
 
+/** `multiGet` takes time quadratic in its key count, and merges concurrent calls, so batches run in sequence. */
+const READ_BATCH_SIZE = 200;
+
 export function serializeRecord(value: object): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, ...value });
 }
@@ -22,13 +25,16 @@ function parseRecord<Value>({ schema }: RecordLocator<Value>, json: string | nul
   }
 }
 
-/** Reads records in one request and returns them in the order of `locators`. Rejects when the read fails. */
+/** Reads records and returns them in the order of `locators`. Rejects when the read fails. */
 export async function readRecords<Value>(
   storage: KeyValueStorage,
   locators: readonly RecordLocator<Value>[],
 ): Promise<StoredRecord<Value>[]> {
-  if (locators.length === 0) return [];
-  const jsonByKey = new Map(await storage.multiGet(locators.map(({ key }) => key)));
+  const jsonByKey = new Map<string, string | null>();
+  for (let start = 0; start < locators.length; start += READ_BATCH_SIZE) {
+    const keys = locators.slice(start, start + READ_BATCH_SIZE).map(({ key }) => key);
+    for (const [key, json] of await storage.multiGet(keys)) jsonByKey.set(key, json);
+  }
   return locators.map((locator) => parseRecord(locator, jsonByKey.get(locator.key) ?? null));
 }
 

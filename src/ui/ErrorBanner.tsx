@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Text } from "./Text";
 import { colors } from "./theme";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
 
 const SAVE_ERROR_MESSAGE = "保存できませんでした。もう一度お試しください";
 
@@ -14,7 +15,7 @@ interface ErrorBannerProps {
 }
 
 export function ErrorBanner({ message = SAVE_ERROR_MESSAGE, action, style }: ErrorBannerProps): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View style={[styles.banner, style]}>
       <Text role="alert" variant="label" color={colors.accent} maxScale={1.5} style={styles.message}>
@@ -35,7 +36,7 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 12,
+    gap: 8,
     paddingHorizontal: 12,
     borderRadius: 4,
     borderWidth: 1,

@@ -1,20 +1,25 @@
+import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DialogCloseButton } from "./DialogCloseButton";
-import { useBottomPadding } from "./Screen";
 import { Text } from "./Text";
 import { colors, SCREEN_PADDING } from "./theme";
 
-/** The content of a `formSheet` route. */
+/** The content of a `formSheet` route, which is as tall as its content and scrolls beyond the screen's height. */
 export function FormSheet({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  const bottomPadding = useBottomPadding();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  // iOS adds the bottom inset to a fitted sheet itself.
+  const paddingBottom = (Platform.OS === "ios" ? 0 : insets.bottom) + 24;
   return (
     <ScrollView
       nestedScrollEnabled
       alwaysBounceVertical={false}
-      style={styles.sheet}
-      contentContainerStyle={[styles.content, bottomPadding]}
+      style={[styles.sheet, { maxHeight: height - insets.top }]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
+      <StatusBar style="light" />
       <View style={styles.header}>
         <Text variant="heading" role="heading" style={styles.title}>
           {title}

@@ -12,6 +12,8 @@ const ICON_PATHS = {
   settings:
     "M3 7h4M12 7h9M3 17h9M17 17h4M7 7a2.5 2.5 0 1 0 5 0 2.5 2.5 0 1 0-5 0M12 17a2.5 2.5 0 1 0 5 0 2.5 2.5 0 1 0-5 0",
   sky: "M2 19h20M6 19a6 6 0 0 1 12 0M12 6v3M4 10l2 2M20 10l-2 2",
+  waves: "M2 9q2.5-3 5 0t5 0 5 0 5 0M2 15q2.5-3 5 0t5 0 5 0 5 0",
+  calendar: "M4 6h16v14H4zM4 10.5h16M8 3.5V7M16 3.5V7",
   swipeUp: "M6 12l6-6 6 6M6 18l6-6 6 6",
 } as const;
 

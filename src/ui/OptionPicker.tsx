@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: 17,
   },
-  wheel: { height: 150, color: colors.text, fontFamily: fonts.regular, fontSize: 17 },
+  // The negative margin cancels the 20 pt inset that the library gives each label on iOS.
+  wheel: { height: 150, marginHorizontal: -20, color: colors.text, fontFamily: fonts.regular, fontSize: 17 },
 });

@@ -16,7 +16,7 @@ interface PaperDialogProps {
 export function PaperDialog({ position = "center", children }: PaperDialogProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.fill} aria-modal onAccessibilityEscape={closeScreen}>
+    <View style={styles.fill} accessibilityViewIsModal onAccessibilityEscape={closeScreen}>
       <StatusBar style="light" />
       {/* Android cannot blur another screen and shows the scrim alone. */}
       <BlurView intensity={18} tint="dark" style={StyleSheet.absoluteFill} />

@@ -39,7 +39,7 @@ export function useTextStyle({
     fontSize,
     fontFamily: VARIANTS[variant].fontFamily,
     lineHeight: Math.ceil(fontSize * (overrides.lineHeightRatio ?? VARIANTS[variant].lineHeightRatio)),
-    fontVariant: ["tabular-nums"],
+
     includeFontPadding: false,
   };
 }

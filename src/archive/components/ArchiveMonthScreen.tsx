@@ -27,7 +27,7 @@ function MonthPage({ yearMonth }: { yearMonth: string }): ReactElement {
       <NavigationBar>
         <NavigationAction
           label="綴じる"
-          onPress={() => router.push({ pathname: "/export", params: { month: yearMonth } })}
+          onPress={() => router.navigate({ pathname: "/export", params: { month: yearMonth } })}
         />
       </NavigationBar>
       <QueryStates query={query}>

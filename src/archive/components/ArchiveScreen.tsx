@@ -44,8 +44,8 @@ export function ArchiveScreen(): ReactElement {
   return (
     <Screen>
       <NavigationBar>
-        {showCard && <NavigationAction label="札の帖" onPress={() => router.push("/album")} />}
-        <NavigationAction label="綴じる" onPress={() => router.push("/export")} />
+        {showCard && <NavigationAction label="札の帖" onPress={() => router.navigate("/album")} />}
+        <NavigationAction label="綴じる" onPress={() => router.navigate("/export")} />
       </NavigationBar>
       <QueryStates query={query}>{(months) => <MonthList months={months} />}</QueryStates>
     </Screen>

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { getWeekdayIndex, parseDate } from "@/calendar";
 import { Moon } from "@/moon/components/Moon";
 import { buildSheetContent, getWeekdayColorRole } from "@/sheet/sheetContent";
 import { formatMonthDay, WEEKDAY_NAMES } from "@/ui/japaneseFormat";
 import { Text } from "@/ui/Text";
-import { colors, dayColors, shadows } from "@/ui/theme";
+import { colors, dayColors, MIN_TOUCH_SIZE, SCREEN_PADDING, shadows } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { listMonthDates, type ArchiveDay } from "../archiveQueries";
 import { openArchivedSheet } from "../openArchivedSheet";
@@ -35,9 +35,12 @@ function TornDayCell({ day: { date, line } }: { day: ArchiveDay }): ReactElement
 
 export function MonthGrid({ yearMonth, days }: { yearMonth: string; days: ArchiveDay[] }): ReactElement {
   const dates = listMonthDates(yearMonth);
+  // The grid reaches into the page's padding as far as its cells need to be full touch targets.
+  const pageWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
+  const overhang = Math.max((WEEKDAY_NAMES.length * MIN_TOUCH_SIZE - pageWidth) / 2, 6);
   const daysByDate = new Map(days.map((day) => [day.date, day]));
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, { marginHorizontal: -overhang }]}>
       {WEEKDAY_NAMES.map((name, index) => (
         <View key={name} aria-hidden style={styles.heading}>
           <Text
@@ -72,8 +75,7 @@ export function MonthGrid({ yearMonth, days }: { yearMonth: string; days: Archiv
 const CELL_WIDTH = "14.28%";
 
 const styles = StyleSheet.create({
-  // Wider than the page's text, so that a cell is 44 pt wide on a 320 pt screen.
-  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -14 },
+  grid: { flexDirection: "row", flexWrap: "wrap" },
   heading: { width: CELL_WIDTH, paddingBottom: 4 },
   cell: { width: CELL_WIDTH, minWidth: 0, minHeight: 60, padding: 3 },
   gap: { paddingTop: 8 },

@@ -25,7 +25,7 @@ export function MonthRow({ month: { yearMonth, dates } }: { month: ArchiveMonth 
   return (
     <Touchable
       label={`${formatYearMonth(yearMonth)}、${dates.length}枚`}
-      onPress={() => router.push({ pathname: "/archive/[month]", params: { month: yearMonth } })}
+      onPress={() => router.navigate({ pathname: "/archive/[month]", params: { month: yearMonth } })}
     >
       {dates.length > 1 && <View style={styles.lowerSheet} />}
       <View style={styles.paper}>

@@ -24,7 +24,7 @@ export function AlbumScreen(): ReactElement {
           <ScrollView contentContainerStyle={[styles.content, bottomPadding]}>
             <ScreenTitle title="札の帖" detail={`${CARD_COUNT}枚のうち${album.size}枚`} />
             {album.size === 0 && (
-              <Text color={colors.textSecondary}>きょうの海の札をめくると、ここに一枚ずつ収まります。</Text>
+              <Text color={colors.textSecondary}>めくった海の札が、ここに収まります。</Text>
             )}
             <View style={styles.grid}>
               {CARDS.map((card) => (

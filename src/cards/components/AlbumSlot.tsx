@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Card } from "@/content/cards";
+import { Icon } from "@/ui/Icon";
 import { formatFullDate } from "@/ui/japaneseFormat";
 import { Text } from "@/ui/Text";
 import { colors } from "@/ui/theme";
@@ -20,7 +21,9 @@ export function AlbumSlot({ card, entry }: { card: Card; entry: AlbumEntry | und
         aria-label="まだ開いていない札"
         style={[styles.blank, { width, height: width / CARD_ASPECT_RATIO }]}
       >
-        <View style={styles.blankInset} />
+        <View style={styles.blankInset}>
+          <Icon name="waves" color={colors.separator} size={26} />
+        </View>
       </View>
     );
   }
@@ -29,7 +32,7 @@ export function AlbumSlot({ card, entry }: { card: Card; entry: AlbumEntry | und
   return (
     <Touchable
       label={`${card.reading}、${entry.drawCount}回、最後は${lastDate}`}
-      onPress={() => router.push({ pathname: "/album/[id]", params: { id: card.id } })}
+      onPress={() => router.navigate({ pathname: "/album/[id]", params: { id: card.id } })}
       style={[styles.slot, { width }]}
     >
       <CardFace cardId={card.id} width={width} />
@@ -60,6 +63,8 @@ const styles = StyleSheet.create({
   blank: { padding: 6, borderRadius: 4, backgroundColor: colors.paperShade },
   blankInset: {
     flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
     borderWidth: 1,
     borderStyle: "dashed",
     borderRadius: 2,

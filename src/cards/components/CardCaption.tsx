@@ -11,7 +11,7 @@ export function CardCaption({ cardId }: { cardId: number }): ReactElement {
   return (
     <View
       accessible
-      role="summary"
+
       aria-label={`${reading}、${phrase}${getCardPicture(cardId).description}`}
       style={styles.caption}
     >

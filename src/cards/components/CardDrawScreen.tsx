@@ -40,7 +40,11 @@ export function CardDrawScreen(): ReactElement {
   return (
     <SeaScreen period="night">
       <NavigationBar color={colors.textOnDark}>
-        <NavigationAction label="札の帖" color={colors.textOnDark} onPress={() => router.push("/album")} />
+        <NavigationAction
+          label="札の帖"
+          color={colors.textOnDark}
+          onPress={() => router.navigate("/album")}
+        />
       </NavigationBar>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, bottomPadding]}>
         <Text
@@ -56,7 +60,7 @@ export function CardDrawScreen(): ReactElement {
         {hasFailed && (
           <ErrorBanner
             message={isUnreadable(draw) ? "きょうの札を読み込めませんでした" : undefined}
-            action={draw.value ? undefined : { label: "もう一度", onPress: offer }}
+            action={draw.value ? undefined : { label: "再試行", onPress: offer }}
           />
         )}
         {draw.value ? (

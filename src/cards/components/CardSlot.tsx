@@ -21,7 +21,7 @@ export function CardSlot({ date }: { date: string }): ReactElement {
   return (
     <Touchable
       label={card ? `${TITLE}、${card.reading}、${card.phrase}` : `${TITLE}、${INVITATION}`}
-      onPress={() => router.push("/cards")}
+      onPress={() => router.navigate("/cards")}
       style={styles.slot}
     >
       <View style={styles.text}>

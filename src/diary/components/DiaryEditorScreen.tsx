@@ -43,7 +43,7 @@ function DiaryEditor({ date }: { date: string }): ReactElement {
       {hasFailed && (
         <ErrorBanner
           message={UNREADABLE_LINE_MESSAGE}
-          action={{ label: "もう一度", onPress: retry }}
+          action={{ label: "再試行", onPress: retry }}
           style={styles.status}
         />
       )}

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { DottedRule } from "@/ui/DottedRule";
 import { Text, useTextStyle } from "@/ui/Text";
 import { colors } from "@/ui/theme";
+import { useAnnouncement } from "@/ui/useAnnouncement";
 import { MAX_GRAPHEME_COUNT, type DiaryTextCheck } from "../diaryText";
 
 const STATUS_MESSAGES: Partial<Record<DiaryTextCheck["status"], string>> = {
@@ -31,6 +32,7 @@ export function DiaryField({
   const { fontFamily, fontSize, color } = useTextStyle({ variant: "handwriting", size: 18, maxScale: 1.6 });
   const isTooLong = check.status === "tooLong";
   const message = willDelete ? "保存すると、ひとことを消します" : STATUS_MESSAGES[check.status];
+  useAnnouncement(message);
   return (
     <>
       <TextInput
@@ -52,7 +54,6 @@ export function DiaryField({
       <DottedRule color={colors.textSecondary} />
       <View style={styles.status}>
         <Text
-          aria-live="polite"
           variant="label"
           maxScale={1.5}
           color={isTooLong ? colors.accent : colors.textSecondary}

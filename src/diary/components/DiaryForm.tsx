@@ -9,9 +9,12 @@ import { Button } from "@/ui/Button";
 import { ErrorBanner } from "@/ui/ErrorBanner";
 import { closeScreen } from "@/ui/navigation";
 import { Text } from "@/ui/Text";
+import { useAnnouncement } from "@/ui/useAnnouncement";
 import { saveDiaryLine } from "../diaryActions";
 import { checkDiaryText } from "../diaryText";
 import { DiaryField } from "./DiaryField";
+
+const DISCARD_QUESTION = "書いたことを保存せずに閉じますか。";
 
 export function DiaryForm({ date, storedText }: { date: string; storedText: string }): ReactElement {
   const { clock } = useServices();
@@ -27,6 +30,7 @@ export function DiaryForm({ date, storedText }: { date: string; storedText: stri
   const canSave = !isSaving && !isSaved && (check.status === "valid" || check.status === "empty");
 
   usePreventRemove(text !== storedText && !isSaved, ({ data }) => setBlockedAction(data.action));
+  useAnnouncement(blockedAction ? DISCARD_QUESTION : undefined);
   // Closing waits for the render that lifts `usePreventRemove`.
   useEffect(() => {
     if (isSaved) closeScreen();
@@ -50,8 +54,8 @@ export function DiaryForm({ date, storedText }: { date: string; storedText: stri
       {hasFailed && <ErrorBanner style={styles.section} />}
       {blockedAction ? (
         <View style={styles.section}>
-          <Text role="alert" aria-live="assertive" variant="strong">
-            書いたことを保存せずに閉じますか。
+          <Text role="alert" variant="strong">
+            {DISCARD_QUESTION}
           </Text>
           <View style={styles.actions}>
             <Button

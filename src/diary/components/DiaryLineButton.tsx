@@ -20,7 +20,7 @@ export function DiaryLineButton({ date }: { date: string }): ReactElement {
   return (
     <Touchable
       label={text ? `${title}、${text}` : `${title}を書く`}
-      onPress={() => router.push({ pathname: "/line/[date]", params: { date } })}
+      onPress={() => router.navigate({ pathname: "/line/[date]", params: { date } })}
       style={styles.button}
     >
       <View style={styles.row}>

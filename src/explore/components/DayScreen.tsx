@@ -10,6 +10,7 @@ import { dateSchema } from "@/storage/records";
 import { closeScreen, returnToToday } from "@/ui/navigation";
 import { InvalidDateScreen } from "@/ui/NoticeScreen";
 import { useRouteParameter } from "@/ui/useRouteParameter";
+import { openDatePicker } from "../openDatePicker";
 
 function DaySheet({ initialDate }: { initialDate: string }): ReactElement {
   const [date, setDate] = useState(initialDate);
@@ -23,6 +24,7 @@ function DaySheet({ initialDate }: { initialDate: string }): ReactElement {
       <PinnedAction icon="return" label="きょうに戻る" onPress={returnToToday} />
       <Toolbar>
         <ToolbarButton icon="back" label="戻る" onPress={closeScreen} />
+        <ToolbarButton icon="calendar" label="ほかの日" onPress={() => openDatePicker(date)} />
       </Toolbar>
     </SeaScreen>
   );

@@ -26,6 +26,12 @@ interface MoonScrub {
   stepByDays: (dayCount: number) => void;
 }
 
+function settleAngle(angleDeg: SharedValue<number>, targetDeg: number): void {
+  "worklet";
+  const rotationDeg = getShortestRotationDeg(angleDeg.get(), targetDeg);
+  angleDeg.set(withTiming(angleDeg.get() + rotationDeg, SETTLE_ANIMATION));
+}
+
 /** Runs the dial on the UI thread, and calls into React only when the date changes. */
 export function useMoonScrub({ date, phaseAngle, size, onDateChange }: MoonScrubOptions): MoonScrub {
   const { haptics } = useServices();
@@ -43,12 +49,8 @@ export function useMoonScrub({ date, phaseAngle, size, onDateChange }: MoonScrub
     () => (scrub.get() ? null : shownDay.get().phaseAngle),
     (truePhaseDeg) => {
       if (truePhaseDeg === null) return;
-      const settle = (angleDeg: SharedValue<number>, targetDeg: number): void =>
-        angleDeg.set(
-          withTiming(angleDeg.get() + getShortestRotationDeg(angleDeg.get(), targetDeg), SETTLE_ANIMATION),
-        );
-      settle(phaseDeg, truePhaseDeg);
-      settle(surfaceRotationDeg, 0);
+      settleAngle(phaseDeg, truePhaseDeg);
+      settleAngle(surfaceRotationDeg, 0);
     },
   );
 
@@ -65,8 +67,9 @@ export function useMoonScrub({ date, phaseAngle, size, onDateChange }: MoonScrub
   const gesture = Gesture.Pan()
     .withTestId("moon-scrub")
     .enabled(onDateChange !== undefined)
-    // Claiming the touch at once keeps it from the tear, the long press and the scroll view.
-    .minDistance(0)
+    // Claiming the touch at once, moving or still, keeps it from the tear, the long press and the scroll view.
+    .minDistance(1)
+    .activateAfterLongPress(1)
     .maxPointers(1)
     .onStart(({ x, y }) => {
       scrub.set(moveScrub(startScrub(shownDay.get().dayIndex), x / radius - 1, y / radius - 1));

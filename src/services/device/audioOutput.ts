@@ -1,12 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from "expo-audio";
+import { SOUND_ASSETS } from "@/content/sounds";
 import type { AudioOutput } from "../types";
 
-const SOUND_ASSETS = {
-  tear: require("@/assets/audio/tear.wav"),
-  flip: require("@/assets/audio/flip.wav"),
-  tick: require("@/assets/audio/tick.wav"),
-  waves: require("@/assets/audio/waves.wav"),
-};
 type SoundName = keyof typeof SOUND_ASSETS;
 
 const FADE = { intervalMs: 40, volumeStep: 0.05 };
@@ -25,7 +20,9 @@ export function createAudioOutput(): AudioOutput {
       shouldPlayInBackground: false,
     });
     await audioMode;
-    const player = players.get(name) ?? createAudioPlayer(SOUND_ASSETS[name]);
+    // iOS would otherwise restart its audio session, on the JavaScript thread, between two ticks of the dial.
+    const player =
+      players.get(name) ?? createAudioPlayer(SOUND_ASSETS[name], { keepAudioSessionActive: true });
     players.set(name, player);
     return player;
   }
@@ -52,6 +49,8 @@ export function createAudioOutput(): AudioOutput {
   return {
     async playEffect(name) {
       const player = await getPlayer(name);
+      // On Android, seeking a finished player that is not paused restarts it without the silent mode check.
+      player.pause();
       await player.seekTo(0);
       player.play();
     },

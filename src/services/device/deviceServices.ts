@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Services } from "../types";
 import { createAudioOutput } from "./audioOutput";
+import { deviceFormModifiers } from "./formModifiers";
 import { deviceHaptics } from "./haptics";
 import { devicePdfOutput } from "./pdfOutput";
 import { deviceWidgetHost } from "./widgetHost";
@@ -13,4 +14,5 @@ export const deviceServices: Services = {
   audio: createAudioOutput(),
   pdf: devicePdfOutput,
   widgets: deviceWidgetHost,
+  formModifiers: deviceFormModifiers,
 };

@@ -1,7 +1,8 @@
-import { Button, FieldGroup, Host, Picker, Row, Spacer, Switch, Text } from "@expo/ui";
+import { Button, FieldGroup, Host, Picker, Row, Spacer, Switch, Text, type SwitchProps } from "@expo/ui";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { CITIES } from "@/content/cities";
+import { useServices } from "@/services/ServicesContext";
 import { colors } from "@/ui/theme";
 import { useSettings } from "../hooks/useSettings";
 import type { Preferences } from "../settingsActions";
@@ -17,9 +18,14 @@ export function SettingsForm({
   onChange: (changes: Partial<Preferences>) => void;
 }): ReactElement {
   const { cityId, showCard, sound } = useSettings();
+  const { group, linkRow, createSwitchModifiers } = useServices().formModifiers;
+  const bindLabel = (label: string): Pick<SwitchProps, "label" | "modifiers"> => ({
+    label,
+    modifiers: createSwitchModifiers(label),
+  });
   return (
     <Host style={{ flex: 1 }} colorScheme="light" seedColor={colors.link}>
-      <FieldGroup style={{ backgroundColor: colors.background }}>
+      <FieldGroup modifiers={group} style={{ backgroundColor: colors.background }}>
         <FieldGroup.Section title="空">
           <Row alignment="center" spacing={16}>
             <Text>都市</Text>
@@ -36,18 +42,32 @@ export function SettingsForm({
         </FieldGroup.Section>
         <FieldGroup.Section title="札と音">
           <Switch
-            label="海の札を表示"
+            {...bindLabel("海の札を表示")}
             value={showCard}
             onValueChange={(value) => onChange({ showCard: value })}
           />
-          <Switch label="音を鳴らす" value={sound} onValueChange={(value) => onChange({ sound: value })} />
+          <Switch
+            {...bindLabel("音を鳴らす")}
+            value={sound}
+            onValueChange={(value) => onChange({ sound: value })}
+          />
           <FieldGroup.SectionFooter>
             <Footnote>札をかくしても、これまでの記録は残ります。マナーモードでは音は鳴りません。</Footnote>
           </FieldGroup.SectionFooter>
         </FieldGroup.Section>
         <FieldGroup.Section title="潮月ごよみ">
-          <Button variant="text" label="このアプリについて" onPress={() => router.push("/about")} />
-          <Button variant="text" label="ライセンス" onPress={() => router.push("/licenses")} />
+          <Button
+            variant="text"
+            modifiers={linkRow}
+            label="このアプリについて"
+            onPress={() => router.navigate("/about")}
+          />
+          <Button
+            variant="text"
+            modifiers={linkRow}
+            label="ライセンス"
+            onPress={() => router.navigate("/licenses")}
+          />
         </FieldGroup.Section>
       </FieldGroup>
     </Host>

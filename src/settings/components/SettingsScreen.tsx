@@ -39,8 +39,12 @@ export function SettingsScreen(): ReactElement {
           <Button label="はじめの設定に戻す" onPress={() => run(() => resetSettings(store, today))} />
         </Notice>
       )}
+      {/* The iOS picker keeps its own selection, so a failed write remounts the form with the stored one. */}
       {!isUnreadable(record) && (
-        <SettingsForm onChange={(changes) => run(() => updatePreferences(store, changes))} />
+        <SettingsForm
+          key={String(hasFailed)}
+          onChange={(changes) => run(() => updatePreferences(store, changes))}
+        />
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/ui/Text";
 import { useSeaPalette } from "../seaPalette";
-import { CAPTION_AREA_HEIGHT, PAD_MARGIN } from "../sheetLayout";
+import { CAPTION_AREA_HEIGHT, PAD_MARGIN, PAD_SHADOW_HEIGHT } from "../sheetLayout";
 
 /** The text that lies on the sea under the pad. */
 export function CaptionArea({ children }: { children: ReactNode }): ReactElement {
@@ -18,7 +18,7 @@ interface CaptionRowProps {
 
 export function CaptionRow({ caption, valueText, children }: CaptionRowProps): ReactElement {
   return (
-    <View accessible role="summary" aria-label={`${caption}、${valueText}`} style={styles.row}>
+    <View accessible aria-label={`${caption}、${valueText}`} style={styles.row}>
       <Text variant="label" color={useSeaPalette().textSecondary}>
         {caption}
       </Text>
@@ -28,6 +28,12 @@ export function CaptionRow({ caption, valueText, children }: CaptionRowProps): R
 }
 
 const styles = StyleSheet.create({
-  area: { minHeight: CAPTION_AREA_HEIGHT, paddingHorizontal: PAD_MARGIN + 8, paddingTop: 6 },
+  area: {
+    minHeight: CAPTION_AREA_HEIGHT,
+    paddingHorizontal: PAD_MARGIN + 8,
+    marginTop: -PAD_SHADOW_HEIGHT,
+    paddingTop: 6,
+    paddingBottom: 2,
+  },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 10, paddingTop: 9 },
 });

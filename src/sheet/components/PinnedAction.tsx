@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "@/ui/Button";
 import { shadows } from "@/ui/theme";
-import { CAPTION_AREA_HEIGHT, PAD_MARGIN } from "../sheetLayout";
+import { CAPTION_AREA_HEIGHT, PAD_MARGIN, PAD_SHADOW_HEIGHT } from "../sheetLayout";
 
 /** On a shorter screen the pad needs the height more than it needs to keep its size. */
 const SHORT_SCREEN_HEIGHT = 700;
@@ -13,13 +13,13 @@ export function PinnedAction(
 ): ReactElement {
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
-    <View style={[styles.area, !isShortScreen && { minHeight: CAPTION_AREA_HEIGHT }]}>
+    <View style={[styles.area, !isShortScreen && { minHeight: CAPTION_AREA_HEIGHT - PAD_SHADOW_HEIGHT }]}>
       <Button appearance="outlined" style={styles.button} {...props} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { alignItems: "center", justifyContent: "center", paddingHorizontal: PAD_MARGIN, paddingTop: 8 },
+  area: { alignItems: "center", paddingHorizontal: PAD_MARGIN, paddingTop: 6 },
   button: { maxWidth: "100%", borderWidth: 0, boxShadow: shadows.small },
 });

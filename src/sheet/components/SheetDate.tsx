@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { openDatePicker } from "@/explore/openDatePicker";
 import { formatFullDate } from "@/ui/japaneseFormat";
 import { Text } from "@/ui/Text";
 import { colors, dayColors } from "@/ui/theme";
@@ -8,7 +8,7 @@ import { Touchable } from "@/ui/Touchable";
 import type { SheetContent } from "../sheetContent";
 import { useSheetScale } from "../sheetLayout";
 
-const NUMERAL_SIZE = 150;
+const NUMERAL_SIZE = 144;
 /** The font's own line height; a smaller one clips large glyphs on a phone. */
 const NUMERAL_LINE_HEIGHT_RATIO = 1.45;
 /** The distance from the top of the line to the middle of a digit, in font sizes. */
@@ -22,7 +22,8 @@ export function SheetDate({ content }: { content: SheetContent }): ReactElement 
     <Touchable
       label={[formatFullDate(date), weekdayLabel, holidayName, eraLabel].filter(Boolean).join("、")}
       accessibilityHint="ほかの日付をえらびます"
-      onPress={() => router.push({ pathname: "/pick-date", params: { date } })}
+      onPress={() => openDatePicker(date)}
+      pressedOpacity={0.8}
       style={styles.button}
     >
       <View style={styles.numeralBox}>
@@ -42,6 +43,7 @@ export function SheetDate({ content }: { content: SheetContent }): ReactElement 
             maxScale={1}
             color={dayColors[colorRole]}
             isCentered
+            style={{ letterSpacing: -fontSize * 0.02 }}
           >
             {day}
           </Text>
@@ -64,7 +66,7 @@ export function SheetDate({ content }: { content: SheetContent }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, paddingBottom: 6 },
+  button: { flex: 1, marginRight: 8, paddingBottom: 6 },
   numeralBox: { flex: 1 },
   // The line is taller and wider than its box, so that two digits never wrap.
   numeralLine: { position: "absolute", top: "50%", left: -30, right: -30, pointerEvents: "none" },

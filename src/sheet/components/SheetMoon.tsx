@@ -39,7 +39,7 @@ export function SheetMoon({ content, onDateChange }: SheetMoonProps): ReactEleme
         <Text variant="strong" size={14} maxScale={1.5}>
           {moonName.kanji}
         </Text>
-        <Text variant="caption" color={colors.textSecondary} maxScale={1.5}>
+        <Text variant="caption" color={colors.textSecondary} maxScale={1.5} style={styles.age}>
           {moonAgeLabel}
         </Text>
       </TermButton>
@@ -61,4 +61,6 @@ const styles = StyleSheet.create({
     paddingTop: 16,
     paddingBottom: 6,
   },
+  // The typeface has no tabular figures; a fixed width keeps the name still while the age changes.
+  age: { minWidth: 53 },
 });

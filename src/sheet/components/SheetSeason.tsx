@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { getPrintPicture } from "@/content/pictures";
 import { TermButton } from "@/terms/components/TermButton";
+import { useFontScale } from "@/ui/FontScaleContext";
 import { Picture } from "@/ui/Picture";
 import { colors } from "@/ui/theme";
 import type { SheetContent } from "../sheetContent";
@@ -10,25 +11,22 @@ import { VerticalText } from "./VerticalText";
 
 /** The print takes the sheet's spare height within these limits, beyond which cropping would cut its subject. */
 const PRINT_HEIGHT = { min: 152, max: 222 };
-const MAX_KANA_PER_COLUMN = 10;
-
-function splitReading(reading: string): string[] {
-  if (reading.length <= MAX_KANA_PER_COLUMN) return [reading];
-  const middle = Math.ceil(reading.length / 2);
-  return [reading.slice(0, middle), reading.slice(middle)];
-}
+/** A reading with more kana is set solid, so that the longest (14) fits beside the print. */
+const LONG_READING = { minLength: 11, overlap: 3 };
 
 /** The micro-season: its print, and its name and reading in vertical text. */
 export function SheetSeason({ content }: { content: SheetContent }): ReactElement {
   const { date, microSeason, microSeasonPosition } = content;
   const picture = getPrintPicture(microSeason.id);
   const scale = useSheetScale();
+  const fontScale = useFontScale(1.2);
   const kanjiSize = (microSeason.kanji.length > 3 ? 24 : 30) * Math.min(Math.max(scale, 0.85), 1);
   return (
     <TermButton
       term={microSeason}
       date={date}
       label={`七十二候、${microSeason.reading}、${picture.description}`}
+      pressedOpacity={0.88}
       style={styles.row}
     >
       <View style={styles.printColumn}>
@@ -42,7 +40,7 @@ export function SheetSeason({ content }: { content: SheetContent }): ReactElemen
         </View>
       </View>
       <View style={styles.nameColumn}>
-        <View style={[styles.name, { maxHeight: PRINT_HEIGHT.max * Math.max(scale, 1) }]}>
+        <View style={[styles.name, { maxHeight: PRINT_HEIGHT.max * Math.max(scale, fontScale) }]}>
           <View style={styles.kanji}>
             <VerticalText text={microSeason.kanji} variant="title" size={kanjiSize} maxScale={1.1} />
             <View style={styles.seal}>
@@ -55,17 +53,13 @@ export function SheetSeason({ content }: { content: SheetContent }): ReactElemen
               />
             </View>
           </View>
-          <View style={styles.reading}>
-            {splitReading(microSeason.reading).map((column) => (
-              <VerticalText
-                key={column}
-                text={column}
-                variant="caption"
-                color={colors.textSecondary}
-                maxScale={1.3}
-              />
-            ))}
-          </View>
+          <VerticalText
+            text={microSeason.reading}
+            variant="caption"
+            color={colors.textSecondary}
+            maxScale={1.3}
+            overlap={microSeason.reading.length >= LONG_READING.minLength ? LONG_READING.overlap : 0}
+          />
         </View>
       </View>
     </TermButton>
@@ -76,9 +70,8 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: "row", paddingVertical: 12 },
   printColumn: { flex: 1, justifyContent: "center" },
   printFrame: { flexGrow: 1, borderWidth: 1, borderColor: colors.text, backgroundColor: colors.background },
-  nameColumn: { minWidth: 62, marginLeft: 4, justifyContent: "center" },
-  name: { flexGrow: 1, flexDirection: "row", justifyContent: "flex-end", gap: 3 },
+  nameColumn: { minWidth: 48, marginLeft: 12, justifyContent: "center" },
+  name: { flexGrow: 1, flexDirection: "row", justifyContent: "flex-end", gap: 5 },
   kanji: { alignItems: "center", gap: 5, marginTop: -3 },
   seal: { paddingHorizontal: 4, paddingVertical: 2, borderRadius: 2, backgroundColor: colors.accent },
-  reading: { flexDirection: "row-reverse", gap: 1 },
 });

@@ -14,7 +14,7 @@ const VIEW_BOX = [-VIEW_RADIUS, -VIEW_RADIUS, VIEW_RADIUS * 2, VIEW_RADIUS * 2].
 const RING_ALTITUDES_DEG = [30, 60];
 const COMPASS_SIZE = 15;
 /** The altitude outside the rim at which the compass points stand. */
-const COMPASS_ALTITUDE_DEG = -4.6;
+const COMPASS_ALTITUDE_DEG = -7.6;
 const COMPASS_POINTS = ["北", "東", "南", "西"].map((name, index) => ({
   name,
   ...projectToDome({ azimuthDeg: index * 90, altitudeDeg: COMPASS_ALTITUDE_DEG }),
@@ -25,7 +25,10 @@ export function Dome({ sky, starChart }: { sky: SkyState; starChart: StarChart |
   const { period, sun, moon, moonPath } = sky;
   const palette = SKY_PALETTES[period];
   const moonPoint = moon.isUp ? projectToDome(moon) : null;
-  const pathDots = moonPath.map((position) => ({ ...projectToDome(position), radius: 0.9 }));
+  const pathDots = moonPath.map((position) => ({
+    ...projectToDome(position),
+    radius: period === "day" ? 1.1 : 0.9,
+  }));
 
   return (
     <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
@@ -61,7 +64,7 @@ export function Dome({ sky, starChart }: { sky: SkyState; starChart: StarChart |
           strokeWidth={0.7}
         />
       ))}
-      <Path d={createDiscsPath(pathDots)} fill={colors.moonLit} fillOpacity={moon.isUp ? 0.9 : 0.5} />
+      <Path d={createDiscsPath(pathDots)} fill={palette.moonPath} fillOpacity={moon.isUp ? 0.9 : 0.55} />
       {starChart && <DomeStars chart={starChart} moonPoint={moonPoint} />}
       {moon.isUp ? <DomeMoon sky={sky} /> : <MoonriseMarker sky={sky} />}
       {sun.isUp && <DomeSun sky={sky} />}

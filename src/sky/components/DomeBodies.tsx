@@ -57,7 +57,7 @@ export function DomeMoon({ sky: { moon, sun, period } }: { sky: SkyState }): Rea
 
 /** A dashed ring on the horizon where a moon that is down will next rise. */
 export function MoonriseMarker({ sky }: { sky: SkyState }): ReactElement {
-  const { x, y } = projectToDome({ ...sky.moonPath[0], altitudeDeg: 4 });
+  const { x, y } = projectToDome({ ...sky.moonPath[0], altitudeDeg: 6 });
   return (
     <Circle
       testID="moonrise-marker"
@@ -65,7 +65,7 @@ export function MoonriseMarker({ sky }: { sky: SkyState }): ReactElement {
       cy={y}
       r={8}
       fill="none"
-      stroke={colors.moonLit}
+      stroke={SKY_PALETTES[sky.period].moonPath}
       strokeWidth={1.2}
       strokeDasharray={[2.5, 2.5]}
     />

@@ -20,7 +20,7 @@ export function RiseSetTable({ times }: { times: RiseSetTimes }): ReactElement {
         <View
           key={event}
           accessible
-          role="summary"
+
           aria-label={`${name}、${times[event] ?? "きょうはありません"}`}
           style={[
             styles.cell,

@@ -13,7 +13,7 @@ export function SkyScreen(): ReactElement {
   const period = useSkyPeriod();
   const palette = SKY_PALETTES[period];
   return (
-    <View aria-modal onAccessibilityEscape={closeScreen} style={styles.screen}>
+    <View accessibilityViewIsModal onAccessibilityEscape={closeScreen} style={styles.screen}>
       <StatusBar style={period === "day" ? "dark" : "light"} />
       <Gradient stops={palette.sky} />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>

@@ -30,6 +30,8 @@ export function useSkyPress(): SkyPress {
   const gesture = Gesture.Pan()
     .withTestId("sky-press")
     .activateAfterLongPress(LONG_PRESS_MS)
+    // Beyond the distance at which the long press fails, so that only its timer activates the pan.
+    .minDistance(100)
     .onStart(() => {
       scheduleOnRN(open);
       progress.set(withTiming(1, FADE_TIMING));

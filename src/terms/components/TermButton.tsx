@@ -14,7 +14,7 @@ export function TermButton({ term, date, ...props }: TermButtonProps): ReactElem
   return (
     <Touchable
       accessibilityHint="読みと意味をひらきます"
-      onPress={() => router.push({ pathname: "/term/[id]", params: { id: term.id, date } })}
+      onPress={() => router.navigate({ pathname: "/term/[id]", params: { id: term.id, date } })}
       {...props}
     />
   );

@@ -15,12 +15,12 @@ interface TodayErrorProps {
 /** A storage problem of the Today screen, shown over the binding. */
 export function TodayError({ hasSaveFailed, onRetry }: TodayErrorProps): ReactElement | null {
   const { status } = useRecord(SETTINGS);
-  const retryAction = { label: "もう一度", onPress: onRetry };
+  const retryAction = { label: "再試行", onPress: onRetry };
   if (status === "failed") {
     return <ErrorBanner message="記録を読み込めませんでした" action={retryAction} style={styles.banner} />;
   }
   if (status === "invalid") {
-    const action = { label: "確かめる", onPress: () => router.push("/settings") };
+    const action = { label: "確かめる", onPress: () => router.navigate("/settings") };
     return <ErrorBanner message="設定を読み込めませんでした" action={action} style={styles.banner} />;
   }
   return hasSaveFailed ? <ErrorBanner action={retryAction} style={styles.banner} /> : null;

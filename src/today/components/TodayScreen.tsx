@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useToday } from "@/services/TodayContext";
@@ -9,6 +9,7 @@ import { PinnedAction } from "@/sheet/components/PinnedAction";
 import { Toolbar, ToolbarButton } from "@/sheet/components/Toolbar";
 import { SkyPressScreen } from "@/sky/components/SkyPressScreen";
 import { useScrollEnd } from "../hooks/useScrollEnd";
+import { useScrubbedDate } from "../hooks/useScrubbedDate";
 import { useTearOff } from "../hooks/useTearOff";
 import { TodayCaptions } from "./TodayCaptions";
 import { TodayError } from "./TodayError";
@@ -18,7 +19,7 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const tearOff = useTearOff();
   const { isAtEnd, scrollProps } = useScrollEnd();
-  const [scrubbedDate, setScrubbedDate] = useState<string | null>(null);
+  const [scrubbedDate, setScrubbedDate] = useScrubbedDate();
 
   const topDate = tearOff.coveringDate ?? today;
   const isBrowsing = scrubbedDate !== null;
@@ -51,9 +52,9 @@ export function TodayScreen(): ReactElement {
             <PinnedAction icon="swipeUp" label="上へめくって、きょうへ" onPress={tearOff.tear} />
           )}
           <Toolbar>
-            <ToolbarButton icon="archive" label="紙の束" onPress={() => router.push("/archive")} />
-            <ToolbarButton icon="sky" label="いまの空" onPress={() => router.push("/sky")} />
-            <ToolbarButton icon="settings" label="設定" onPress={() => router.push("/settings")} />
+            <ToolbarButton icon="archive" label="紙の束" onPress={() => router.navigate("/archive")} />
+            <ToolbarButton icon="sky" label="いまの空" onPress={() => router.navigate("/sky")} />
+            <ToolbarButton icon="settings" label="設定" onPress={() => router.navigate("/settings")} />
           </Toolbar>
           <TodayError hasSaveFailed={tearOff.hasFailed} onRetry={tearOff.retry} />
         </>

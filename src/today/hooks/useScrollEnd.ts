@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
 import type { ScrollViewProps } from "react-native";
 
-/** Covers rounding and the pad's bottom margin. */
-const END_TOLERANCE = 16;
+/** The pad's shadow and its blank bottom edge need not be in view. */
+const END_TOLERANCE = 48;
 
 interface ScrollMetrics {
   viewportHeight: number;
