@@ -155,15 +155,15 @@ function drawBay(random: Random): Layer {
 
 function drawSplash(random: Random, x: number, y: number): Layer {
   return drawRepeated(26, (index) => {
-    const reach = (index - 13) * 5 + random(-4, 4);
-    const height = random(26, 74) - Math.abs(reach) * 0.4;
+    const extent = (index - 13) * 5 + random(-4, 4);
+    const height = random(26, 74) - Math.abs(extent) * 0.4;
     return [
       drawStroke(
-        `M${x + reach * 0.3} ${y}q${reach * 0.2} ${-height * 0.8} ${reach * 0.8} ${-height}`,
+        `M${x + extent * 0.3} ${y}q${extent * 0.2} ${-height * 0.8} ${extent * 0.8} ${-height}`,
         [6, 2.6, 0],
         index % 3 ? INK.white : INK.paleBlue,
       ),
-      drawCircle(x + reach * 1.2, y - height - random(4, 26), random(0.8, 2.4), INK.white),
+      drawCircle(x + extent * 1.2, y - height - random(4, 26), random(0.8, 2.4), INK.white),
     ];
   });
 }

@@ -193,8 +193,8 @@ function drawSplash(random: Random): Layer {
   return [
     drawRepeated(20, (index) => {
       const side = index % 2 ? 1 : -1;
-      const reach = side * random(24, 116);
-      const jet = `M${240 + reach * 0.3} 258q${reach * 0.2} ${-random(40, 90)} ${reach} ${-random(14, 84)}`;
+      const extent = side * random(24, 116);
+      const jet = `M${240 + extent * 0.3} 258q${extent * 0.2} ${-random(40, 90)} ${extent} ${-random(14, 84)}`;
       const tip = samplePath(jet, 2)[1];
       return [
         drawShape(

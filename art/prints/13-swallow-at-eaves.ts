@@ -115,7 +115,7 @@ function drawHouse(random: Random, transform: Transform): Layer {
   );
 }
 
-function drawHarbour(random: Random): Layer {
+function drawHarbor(random: Random): Layer {
   return [
     drawShape("M300 290Q380 262 420 268T510 240T610 250V290Z", createBokashi(INK.aqua, INK.mist)),
     drawBand(286, 400, [
@@ -198,7 +198,7 @@ export const picture: Picture = {
       [0.45, INK.moon],
       [1, INK.peach],
     ]),
-    drawHarbour(random),
+    drawHarbor(random),
     drawEaves(random),
     drawGroup({ x: 318, y: 172, rotationDeg: 9, scale: 1.25, scaleY: 0.92 }, drawSwallow()),
   ],

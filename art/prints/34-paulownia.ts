@@ -92,13 +92,13 @@ function drawPanicle(random: Random, axis: string, scale: number): Layer {
   const fruits = nodes.flatMap(({ x, y, angleDeg, progress }) =>
     (progress === 1 ? [0] : [-1, 1]).map((side) => {
       const headingDeg = angleDeg + side * random(30, 85);
-      const reach = (1.1 - progress) * random(24, 74) * scale;
+      const extent = (1.1 - progress) * random(24, 74) * scale;
       const heading = (headingDeg * Math.PI) / 180;
       return {
         x,
         y,
-        tipX: x + Math.cos(heading) * reach,
-        tipY: y + Math.sin(heading) * reach,
+        tipX: x + Math.cos(heading) * extent,
+        tipY: y + Math.sin(heading) * extent,
         rotationDeg: headingDeg + 90 + side * random(-10, 40),
       };
     }),

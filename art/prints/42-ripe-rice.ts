@@ -48,8 +48,8 @@ function drawPanicle(random: Random, culm: string, rachis: string, grainScale: n
       .reverse()
       .map(({ x, y, angleDeg, index }) => {
         const heading = ((angleDeg + (index % 2 ? 16 : -12)) * Math.PI) / 180;
-        const [reachX, reachY] = [Math.cos(heading) * 34 * grainScale, Math.sin(heading) * 34 * grainScale];
-        const branch = `M${x} ${y}q${reachX} ${reachY} ${reachX * 1.35} ${reachY + 44 * grainScale}`;
+        const [extentX, extentY] = [Math.cos(heading) * 34 * grainScale, Math.sin(heading) * 34 * grainScale];
+        const branch = `M${x} ${y}q${extentX} ${extentY} ${extentX * 1.35} ${extentY + 44 * grainScale}`;
         return [
           drawLine(branch, 0.9, INK.brown),
           samplePath(branch, 9)

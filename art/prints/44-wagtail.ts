@@ -122,7 +122,7 @@ function drawWagtail(random: Random): Layer {
   ];
 }
 
-function drawRock(random: Random, outline: string): Layer {
+function drawMossyRock(random: Random, outline: string): Layer {
   const edge = samplePath(outline, 30);
   return [
     drawShape(
@@ -222,7 +222,7 @@ export const picture: Picture = {
       );
     }),
     drawCascade(random),
-    [...FAR_ROCKS, PERCH_ROCK].map((outline) => drawRock(random, outline)),
+    [...FAR_ROCKS, PERCH_ROCK].map((outline) => drawMossyRock(random, outline)),
     WATERLINES.map((waterline) =>
       drawRepeated(5, (index) =>
         drawGroup(

@@ -87,7 +87,7 @@ function drawSwallow(transform: Transform, sweepDeg: number): Layer {
   );
 }
 
-function drawSwell(random: Random, index: number): Layer {
+function drawWaveRow(random: Random, index: number): Layer {
   const baseline = `M-60 ${index * 25 - 150}L660 ${index * 29 + 10}`;
   const crest = createSplinePath(
     samplePath(baseline, 13).map(({ x, y, index: column }): Point => [
@@ -182,7 +182,7 @@ export const picture: Picture = {
       [0, INK.moon],
       [1, INK.moon],
     ]),
-    drawRepeated(21, (index) => drawSwell(random, index)),
+    drawRepeated(21, (index) => drawWaveRow(random, index)),
     drawCape(random),
     drawGroup({ x: 268, y: 344, rotationDeg: -18, scale: 0.9 }, drawBoat()),
     [

@@ -42,14 +42,17 @@ function drawTepals(random: Random): Layer {
 
 /** Draws one floret, with recurved tepals and stamens that bow upward. */
 function drawFloret(random: Random, headingDeg: number): Layer {
-  const [reachX, reachY] = [Math.sin((headingDeg * Math.PI) / 180), -Math.cos((headingDeg * Math.PI) / 180)];
+  const [extentX, extentY] = [
+    Math.sin((headingDeg * Math.PI) / 180),
+    -Math.cos((headingDeg * Math.PI) / 180),
+  ];
   return [
     drawRepeated(6, () => {
       const length = random(58, 82);
-      const [tipX, tipY] = [reachX * length + random(-9, 9), reachY * 30 - random(26, 52)];
+      const [tipX, tipY] = [extentX * length + random(-9, 9), extentY * 30 - random(26, 52)];
       return [
         drawStroke(
-          `M${reachX * 20} ${reachY * 14}Q${tipX * 1.02} ${reachY * 22 + 4} ${tipX} ${tipY}`,
+          `M${extentX * 20} ${extentY * 14}Q${tipX * 1.02} ${extentY * 22 + 4} ${tipX} ${tipY}`,
           [1.3, 0.6],
           RED,
         ),

@@ -80,13 +80,13 @@ function drawBloom(random: Random, transform: Transform, inks: BloomInks): Layer
   return drawGroup(
     transform,
     drawRepeated(44, (index) => {
-      const reach = random(88, 128);
+      const extent = random(88, 128);
       const rotationDeg = -14 + ((index * 47) % 208);
       const curl = (rotationDeg < 90 ? -1 : 1) * random(4, 24);
       return drawGroup(
         { y: 10, rotationDeg },
         drawFloret(
-          `M30 0C70 ${-curl * 0.3} ${reach + 8} ${-curl * 0.6} ${reach} ${curl}`,
+          `M30 0C70 ${-curl * 0.3} ${extent + 8} ${-curl * 0.6} ${extent} ${curl}`,
           9,
           mixInks(inks.tip, inks.base, random(0.1, 0.5)),
           inks,

@@ -47,13 +47,13 @@ function drawLeaf(random: Random, x: number, y: number, scale: number): Layer {
 
 /** Draws a limb that forks recursively, each fork bent further downwind, toward 0 degrees. */
 function drawLimb(random: Random, [x, y]: Point, angleDeg: number, length: number, width: number): Layer {
-  const project = (directionDeg: number, distance: number): Point => [
+  const projectPoint = (directionDeg: number, distance: number): Point => [
     x + Math.cos((directionDeg * Math.PI) / 180) * distance,
     y + Math.sin((directionDeg * Math.PI) / 180) * distance,
   ];
-  const end = project(angleDeg, length);
+  const end = projectPoint(angleDeg, length);
   const limb = drawStroke(
-    `M${x} ${y}Q${project(angleDeg - 13, length / 2)} ${end}`,
+    `M${x} ${y}Q${projectPoint(angleDeg - 13, length / 2)} ${end}`,
     [width, width * 0.66],
     INK.bark,
   );

@@ -119,11 +119,11 @@ function drawDrySpike(random: Random, stem: string, scale: number): Layer {
 }
 
 function drawShoot(random: Random, transform: Transform): Layer {
-  const drawLeaf = (leafTransform: Transform, youth: number): Layer =>
+  const drawLeaf = (leafTransform: Transform, lightness: number): Layer =>
     drawVeinedLeaf(
       leafTransform,
       LEAF,
-      createBokashi(mixInks(INK.leaf, INK.paleGreen, youth), mixInks(INK.green, INK.leaf, youth), 0),
+      createBokashi(mixInks(INK.leaf, INK.paleGreen, lightness), mixInks(INK.green, INK.leaf, lightness), 0),
       INK.moon,
     );
   return drawGroup(

@@ -44,7 +44,7 @@ const ROCKS = {
   },
 };
 
-function drawDistance(random: Random): Layer {
+function drawBackground(random: Random): Layer {
   return [
     drawBand(0, 240, [
       [0, mixInks(INK.slate, INK.violet, 0.4)],
@@ -76,7 +76,7 @@ function drawDistance(random: Random): Layer {
   ];
 }
 
-function drawRock(shape: keyof typeof ROCKS, transform: Transform): Layer {
+function drawSnowyRock(shape: keyof typeof ROCKS, transform: Transform): Layer {
   const { stone, snow } = ROCKS[shape];
   const facets = [
     "M-46 4l-6 14 4 14",
@@ -220,13 +220,13 @@ export const picture: Picture = {
   description:
     "雪の朝、つららの下がる竹の筧から清水が泉に落ち、湯気と波紋が南天の赤い実の下に広がっています。",
   draw: (random) => [
-    drawDistance(random),
+    drawBackground(random),
     drawPool(random),
     [
-      drawRock("flat", { x: 440, y: 208, scale: 0.6, isMirrored: true }),
-      drawRock("flat", { x: 232, y: 212, scale: 0.8 }),
+      drawSnowyRock("flat", { x: 440, y: 208, scale: 0.6, isMirrored: true }),
+      drawSnowyRock("flat", { x: 232, y: 212, scale: 0.8 }),
     ],
-    drawRock("sloped", { x: 548, y: 240, scale: 1.15 }),
+    drawSnowyRock("sloped", { x: 548, y: 240, scale: 1.15 }),
     drawBlurred(
       6,
       drawGroup(
@@ -235,10 +235,10 @@ export const picture: Picture = {
       ),
     ),
     drawSpout(random),
-    drawRock("sloped", { x: 92, y: 244, scale: 1.3, scaleY: 0.8, isMirrored: true }),
+    drawSnowyRock("sloped", { x: 92, y: 244, scale: 1.3, scaleY: 0.8, isMirrored: true }),
     drawJet(random),
-    drawRock("flat", { x: 50, y: 362, scale: 1.8 }),
-    drawRock("sloped", { x: 575, y: 388, scale: 1.2 }),
+    drawSnowyRock("flat", { x: 50, y: 362, scale: 1.8 }),
+    drawSnowyRock("sloped", { x: 575, y: 388, scale: 1.2 }),
     drawNandina(random),
   ],
 };

@@ -89,8 +89,8 @@ function drawPineBough(random: Random): Layer {
 function drawDryGrass(random: Random, x: number, lean: number): Layer {
   return drawRepeated(20, (index) => {
     const height = random(70, 250);
-    const reach = lean + random(-60, 60);
-    const stem = `M${x + random(-25, 25)} 410q${reach * 0.1} ${-height} ${reach} ${-height * (index % 4 ? 0.8 : 1.1)}`;
+    const extent = lean + random(-60, 60);
+    const stem = `M${x + random(-25, 25)} 410q${extent * 0.1} ${-height} ${extent} ${-height * (index % 4 ? 0.8 : 1.1)}`;
     const tip = samplePath(stem, 2)[1];
     if (index % 4) return drawStroke(stem, [2, 4.5, 0], mixInks(INK.ochre, INK.brown, random()), 0.3);
     return [

@@ -19,8 +19,8 @@ import type { Area } from "./scenery";
 export function drawRock(random: Random, outline: string, litColor: string, shadeColor: string): Layer {
   const samples = samplePath(outline, 90);
   const edge = `M${samples.map(({ x, y }) => `${x + random(-2, 2)} ${y + random(-2, 2)}`).join("L")}Z`;
-  const [left, right] = [Math.min, Math.max].map((pick) => pick(...samples.map(({ x }) => x)));
-  const [top, bottom] = [Math.min, Math.max].map((pick) => pick(...samples.map(({ y }) => y)));
+  const [left, right] = [Math.min, Math.max].map((getBound) => getBound(...samples.map(({ x }) => x)));
+  const [top, bottom] = [Math.min, Math.max].map((getBound) => getBound(...samples.map(({ y }) => y)));
   const keyColor = mixInks(shadeColor, INK.night, 0.55);
   const size = Math.min(Math.sqrt((right - left) * (bottom - top)) / 4, 34);
   const facets = drawRepeated(Math.round(((right - left) * (bottom - top) * 1.3) / size ** 2), () => {
