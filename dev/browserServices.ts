@@ -24,9 +24,13 @@ export const browserServices: Services = {
   pdf: browserPdfOutput,
   formModifiers: { group: [], linkRow: [], createSwitchModifiers: () => [] },
   widgets: {
-    readSnapshot: async () => widgetSnapshot,
-    writeSnapshot: async (json) => {
-      widgetSnapshot = json;
+    async readSnapshot() {
+      performance.mark("widget-snapshot-read");
+      return widgetSnapshot;
+    },
+    async writeSnapshot(snapshot) {
+      performance.measure("widget-snapshot", "widget-snapshot-read");
+      widgetSnapshot = snapshot;
     },
   },
 };

@@ -1,7 +1,7 @@
 // Starts Metro for the phone's development build, and serves the browser preview in front of it.
 import { spawn } from "node:child_process";
 import { readFileSync } from "node:fs";
-import { createServer } from "node:http";
+import { Agent, createServer } from "node:http";
 import { parseArgs } from "node:util";
 import { createProxyServer } from "httpxy";
 
@@ -31,12 +31,16 @@ function readPage(path: string | undefined): string {
   );
 }
 
-const proxy = createProxyServer({ target: `http://localhost:${metroPort}` });
+// A new connection for each request: a pooled one can be reused just as Metro closes it.
+const proxy = createProxyServer({
+  target: `http://localhost:${metroPort}`,
+  agent: new Agent({ keepAlive: false }),
+});
 const server = createServer((request, response) => {
   if (request.headers.accept?.includes("text/html")) {
     response.writeHead(200, { "Content-Type": "text/html; charset=utf-8" }).end(readPage(request.url));
   } else {
-    proxy.web(request, response).catch(() => response.writeHead(502).end("Metro is not ready"));
+    proxy.web(request, response).catch((error: Error) => response.destroy(error));
   }
 });
 server.on("upgrade", (request, socket, head) =>

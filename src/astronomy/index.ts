@@ -1,4 +1,4 @@
 export type { Coordinates, HorizontalPosition } from "./coordinates";
 export { computeMoonHorizontal, computeSunHorizontal } from "./horizontal";
 export { computeMoonPhase, type MoonPhase } from "./moon";
-export { createStarProjector, type StarProjector } from "./stars";
+export { createStarProjector } from "./stars";

@@ -12,9 +12,9 @@ export {
   parseDate,
 } from "./dates";
 export { computeDayAstro, type DayAstro } from "./dayAstro";
-export { getJapaneseEra, type JapaneseEra } from "./era";
+export { getJapaneseEra } from "./era";
 export { getHolidayName } from "./holidays";
 export { formatJapanTime, getJapanDate, getJapanMidnightMs } from "./japanTime";
 export { computeRiseSetTimes, type RiseSetTimes } from "./riseSetTimes";
-export { computeTermDateRange, type DateRange } from "./termDateRange";
-export { getTideName, type TideName } from "./tide";
+export { computeTermDateRange } from "./termDateRange";
+export { getTideName } from "./tide";

@@ -5,8 +5,9 @@ export const CARD_ASPECT_RATIO = 2 / 3;
 export const CARD_GAP = 12;
 const CARDS_PER_ROW = 3;
 
-/** The share of the screen's height that a single card may take. */
-const HEIGHT_RATIOS = { open: 0.5, full: 0.62 };
+/** A single card takes at most `heightRatio` of the screen, and leaves `textHeight` for what surrounds it. */
+const OPEN_CARD = { heightRatio: 0.5, textHeight: 330 };
+const FULL_CARD = { heightRatio: 0.62, textHeight: 220 };
 
 interface CardWidths {
   /** In a row of three. */
@@ -20,11 +21,13 @@ interface CardWidths {
 export function useCardWidths(): CardWidths {
   const { width, height } = useWindowDimensions();
   const contentWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING;
-  const fitWidth = (heightRatio: number): number =>
-    Math.round(Math.min(contentWidth, height * heightRatio * CARD_ASPECT_RATIO));
+  const fitWidth = ({ heightRatio, textHeight }: typeof OPEN_CARD): number =>
+    Math.round(
+      Math.min(contentWidth, Math.min(height * heightRatio, height - textHeight) * CARD_ASPECT_RATIO),
+    );
   return {
     rowCardWidth: Math.floor((contentWidth - CARD_GAP * (CARDS_PER_ROW - 1)) / CARDS_PER_ROW),
-    openCardWidth: fitWidth(HEIGHT_RATIOS.open),
-    fullCardWidth: fitWidth(HEIGHT_RATIOS.full),
+    openCardWidth: fitWidth(OPEN_CARD),
+    fullCardWidth: fitWidth(FULL_CARD),
   };
 }

@@ -4,7 +4,7 @@ import moonNames from "./data/moonNames.json";
 import solarTerms from "./data/solarTerms.json";
 import tides from "./data/tides.json";
 
-export type TermKind = "solarTerm" | "microSeason" | "tide" | "moonName" | "lunarMonth";
+type TermKind = "solarTerm" | "microSeason" | "tide" | "moonName" | "lunarMonth";
 
 export type Term = {
   id: string;

@@ -54,7 +54,7 @@ export function getWeekdayColorRole(weekdayIndex: number): DayColorRole {
   return weekdayIndex === 6 ? "saturday" : "weekday";
 }
 
-export function formatEraYear(date: string): string {
+function formatEraYear(date: string): string {
   const { name, year } = getJapaneseEra(date);
   return `${name}${year === 1 ? "元" : formatKanjiNumber(year)}年`;
 }

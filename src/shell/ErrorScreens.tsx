@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { colors } from "@/ui/theme";
-import { WavePattern } from "@/ui/WavePattern";
 
 /** Replaces the whole navigator, so it uses neither navigation nor storage. */
 function RootNotice(props: ComponentProps<typeof Notice>): ReactElement {
@@ -16,7 +15,7 @@ function RootNotice(props: ComponentProps<typeof Notice>): ReactElement {
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
       <StatusBar style="dark" />
-      <WavePattern color={colors.link} opacity={0.3} />
+
       <Notice {...props} />
     </View>
   );

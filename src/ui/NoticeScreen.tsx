@@ -3,13 +3,11 @@ import { Button } from "./Button";
 import { returnToToday } from "./navigation";
 import { Notice } from "./Notice";
 import { Screen } from "./Screen";
-import { colors } from "./theme";
-import { WavePattern } from "./WavePattern";
 
 /** A screen for a link that leads nowhere, with the way back to Today. */
 export function NoticeScreen(props: Omit<ComponentProps<typeof Notice>, "children">): ReactElement {
   return (
-    <Screen backdrop={<WavePattern color={colors.link} opacity={0.3} />}>
+    <Screen>
       <Notice {...props}>
         <Button label="きょうに戻る" onPress={returnToToday} />
       </Notice>

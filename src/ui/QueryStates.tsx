@@ -8,7 +8,7 @@ import { Notice } from "./Notice";
 /** Most reads finish sooner than this, and then show no loading state. */
 const LOADING_DELAY_MS = 250;
 
-export function LoadingNotice(): ReactElement {
+function LoadingNotice(): ReactElement {
   return (
     <Animated.View entering={FadeIn.delay(LOADING_DELAY_MS)} style={styles.fill}>
       <Notice title="読み込んでいます" message="少しだけお待ちください。" />

@@ -10,7 +10,7 @@ export function ScreenTitle({ title, detail }: { title: string; detail?: string 
         {title}
       </Text>
       {detail && (
-        <Text size={14} color={colors.textSecondary}>
+        <Text size={14} color={colors.textSecondary} maxScale={1.5}>
           {detail}
         </Text>
       )}

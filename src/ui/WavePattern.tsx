@@ -54,5 +54,12 @@ export function WavePattern({ color, opacity }: { color: string; opacity: number
 }
 
 const styles = StyleSheet.create({
-  container: { position: "absolute", left: 0, bottom: 0, pointerEvents: "none" },
+  container: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
 });

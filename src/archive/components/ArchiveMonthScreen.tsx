@@ -4,8 +4,11 @@ import { ScrollView, StyleSheet } from "react-native";
 import { parseDate } from "@/calendar";
 import type { KeyValueStorage } from "@/services/types";
 import { useStorageQuery } from "@/storage/useStorageQuery";
-import { formatKanjiNumber } from "@/ui/japaneseFormat";
+import { Button } from "@/ui/Button";
+import { formatKanjiNumber, formatYearMonth } from "@/ui/japaneseFormat";
+import { returnToToday } from "@/ui/navigation";
 import { NavigationAction, NavigationBar } from "@/ui/NavigationBar";
+import { Notice } from "@/ui/Notice";
 import { InvalidDateScreen } from "@/ui/NoticeScreen";
 import { QueryStates } from "@/ui/QueryStates";
 import { Screen, useBottomPadding } from "@/ui/Screen";
@@ -31,16 +34,19 @@ function MonthPage({ yearMonth }: { yearMonth: string }): ReactElement {
         />
       </NavigationBar>
       <QueryStates query={query}>
-        {(days) => (
-          <ScrollView contentContainerStyle={[styles.content, bottomPadding]}>
-            <ScreenTitle
-              title={`${month}月`}
-              detail={days.length > 0 ? `${year}　${formatKanjiNumber(days.length)}枚` : `${year}`}
-            />
-            <MonthGrid yearMonth={yearMonth} days={days} />
-            <LinePreviews days={days} />
-          </ScrollView>
-        )}
+        {(days) =>
+          days.length === 0 ? (
+            <Notice title={formatYearMonth(yearMonth)} message="この月にめくった紙はありません。">
+              <Button label="きょうに戻る" onPress={returnToToday} />
+            </Notice>
+          ) : (
+            <ScrollView contentContainerStyle={[styles.content, bottomPadding]}>
+              <ScreenTitle title={`${month}月`} detail={`${year}　${formatKanjiNumber(days.length)}枚`} />
+              <MonthGrid yearMonth={yearMonth} days={days} />
+              <LinePreviews days={days} />
+            </ScrollView>
+          )
+        }
       </QueryStates>
     </Screen>
   );

@@ -40,9 +40,7 @@ export function LinePreviews({ days }: { days: ArchiveDay[] }): ReactElement {
       ))}
       {daysWithLine.length === 0 && (
         <Text color={colors.textSecondary} isCentered style={styles.emptyMessage}>
-          {days.length === 0
-            ? "この月にめくった紙はありません。"
-            : "この月のひとことは、まだありません。\n紙をひらくと、書き足せます。"}
+          {"この月のひとことは、まだありません。\n紙をひらくと、書き足せます。"}
         </Text>
       )}
     </View>

@@ -77,8 +77,8 @@ const CELL_WIDTH = "14.28%";
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap" },
   heading: { width: CELL_WIDTH, paddingBottom: 4 },
-  cell: { width: CELL_WIDTH, minWidth: 0, minHeight: 60, padding: 3 },
-  gap: { paddingTop: 8 },
+  cell: { width: CELL_WIDTH, minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  gap: { paddingTop: 8, paddingBottom: 12 },
   paper: {
     flexGrow: 1,
     alignItems: "center",

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { computeDayAstro, parseDate } from "@/calendar";
 import { getPrintPicture } from "@/content/pictures";
-import { Icon } from "@/ui/Icon";
+
 import { formatKanjiNumber, formatYearMonth } from "@/ui/japaneseFormat";
 import { Picture } from "@/ui/Picture";
 import { Text } from "@/ui/Text";
@@ -36,11 +36,14 @@ export function MonthRow({ month: { yearMonth, dates } }: { month: ArchiveMonth 
         />
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <Text variant="heading" size={24}>
+            <Text variant="heading" size={24} maxScale={1.2}>
               {month}月
             </Text>
-            <Text variant="label" color={colors.textSecondary} maxScale={1.5}>
-              {year}　{formatKanjiNumber(dates.length)}枚
+            <Text variant="label" color={colors.textSecondary} maxScale={1.3}>
+              {year}
+            </Text>
+            <Text variant="label" color={colors.link} maxScale={1.3} style={styles.sheetCount}>
+              {formatKanjiNumber(dates.length)}枚
             </Text>
           </View>
           <Svg width="100%" height={10} viewBox={`0 0 ${MAX_DAY_COUNT} 1`} preserveAspectRatio="none">
@@ -52,7 +55,6 @@ export function MonthRow({ month: { yearMonth, dates } }: { month: ArchiveMonth 
             <Path d={createDayMarksPath(dates)} stroke={colors.link} strokeWidth={0.5} />
           </Svg>
         </View>
-        <Icon name="forward" color={colors.textSecondary} size={16} />
       </View>
     </Touchable>
   );
@@ -74,7 +76,8 @@ const styles = StyleSheet.create({
     boxShadow: shadows.small,
     transform: [{ translateY: 3 }, { rotate: "-0.6deg" }],
   },
-  print: { width: "33%", aspectRatio: 3 / 2, borderWidth: 1, borderColor: colors.text },
-  text: { flex: 1, gap: 8 },
-  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
+  print: { width: "32%", aspectRatio: 3 / 2, borderWidth: 1, borderColor: colors.text },
+  text: { flex: 1, gap: 8, paddingRight: 4 },
+  sheetCount: { marginLeft: "auto" },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 7 },
 });

@@ -18,7 +18,7 @@ export function CardCaption({ cardId }: { cardId: number }): ReactElement {
       <Text variant="heading" size={26} color={colors.textOnDark} isCentered style={styles.title}>
         {title}
       </Text>
-      <Text size={17} color={colors.textOnDark} isCentered>
+      <Text size={17} color={colors.textOnDark} maxScale={1.5} isCentered>
         {/* Breaks at the first pause, so that a centered phrase does not end on a lone character. */}
         {phrase.replace(/([、。])(?=.)/, "$1\n")}
       </Text>
@@ -28,7 +28,7 @@ export function CardCaption({ cardId }: { cardId: number }): ReactElement {
 
 export function CardDisclaimer({ color }: { color: string }): ReactElement {
   return (
-    <Text variant="caption" color={color} isCentered>
+    <Text variant="caption" color={color} maxScale={1.5} isCentered>
       {"海の札は、占いではありません。\nどの札にも、吉凶や上下はありません。"}
     </Text>
   );

@@ -51,6 +51,7 @@ export function CardDrawScreen(): ReactElement {
           variant="strong"
           size={18}
           role="heading"
+          maxScale={1.4}
           color={colors.textOnDark}
           isCentered
           style={styles.title}
@@ -59,7 +60,7 @@ export function CardDrawScreen(): ReactElement {
         </Text>
         {hasFailed && (
           <ErrorBanner
-            message={isUnreadable(draw) ? "きょうの札を読み込めませんでした" : undefined}
+            message={isUnreadable(draw) ? "札を読み込めませんでした" : undefined}
             action={draw.value ? undefined : { label: "再試行", onPress: offer }}
           />
         )}

@@ -25,10 +25,10 @@ export function CardSlot({ date }: { date: string }): ReactElement {
       style={styles.slot}
     >
       <View style={styles.text}>
-        <Text variant="strong" size={14}>
+        <Text variant="strong" size={14} maxScale={1.4}>
           {card ? `${TITLE}　${card.title}` : TITLE}
         </Text>
-        <Text variant="caption" color={colors.textSecondary}>
+        <Text variant="caption" color={colors.textSecondary} maxScale={1.6}>
           {card?.phrase ?? INVITATION}
         </Text>
       </View>

@@ -57,7 +57,13 @@ export function CardTable({ draw: { offeredIds, cardId }, onPick }: CardTablePro
       </View>
       <View style={styles.caption}>
         {cardId === null ? (
-          <Text size={17} color={colors.textOnDark} isCentered style={{ marginTop: -openCardWidth * 0.2 }}>
+          <Text
+            size={17}
+            color={colors.textOnDark}
+            maxScale={1.25}
+            isCentered
+            style={{ marginTop: -openCardWidth * 0.2 }}
+          >
             {"ひと息ついて、\n気になる一枚をめくってください。"}
           </Text>
         ) : (

@@ -14,7 +14,7 @@ import { saveDiaryLine } from "../diaryActions";
 import { checkDiaryText } from "../diaryText";
 import { DiaryField } from "./DiaryField";
 
-const DISCARD_QUESTION = "書いたことを保存せずに閉じますか。";
+const DISCARD_QUESTION = "保存せずに閉じますか。";
 
 export function DiaryForm({ date, storedText }: { date: string; storedText: string }): ReactElement {
   const { clock } = useServices();
@@ -54,7 +54,7 @@ export function DiaryForm({ date, storedText }: { date: string; storedText: stri
       {hasFailed && <ErrorBanner style={styles.section} />}
       {blockedAction ? (
         <View style={styles.section}>
-          <Text role="alert" variant="strong">
+          <Text role="alert" variant="strong" maxScale={1.5}>
             {DISCARD_QUESTION}
           </Text>
           <View style={styles.actions}>

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { Gesture, type PanGesture } from "react-native-gesture-handler";
+import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
 import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { addDays, countDaysBetween, MIN_DATE } from "@/calendar";
@@ -7,6 +7,7 @@ import { useServices } from "@/services/ServicesContext";
 import { useSoundEffects } from "@/settings/hooks/useSound";
 import { getShortestRotationDeg, LAST_DAY_INDEX, moveScrub, startScrub, type Scrub } from "../scrubMath";
 
+const HOLD_DURATION_MS = 60;
 const SETTLE_ANIMATION = { duration: 420 };
 
 export interface MoonScrubOptions {
@@ -19,7 +20,7 @@ export interface MoonScrubOptions {
 }
 
 interface MoonScrub {
-  gesture: PanGesture;
+  gesture: ComposedGesture;
   /** The phase angle to draw. It is not reduced to 0–360, so that it animates across the new moon. */
   phaseDeg: SharedValue<number>;
   surfaceRotationDeg: SharedValue<number>;
@@ -64,12 +65,11 @@ export function useMoonScrub({ date, phaseAngle, size, onDateChange }: MoonScrub
   };
 
   const radius = size / 2;
-  const gesture = Gesture.Pan()
+  const isEnabled = onDateChange !== undefined;
+  const turn = Gesture.Pan()
     .withTestId("moon-scrub")
-    .enabled(onDateChange !== undefined)
-    // Claiming the touch at once, moving or still, keeps it from the tear, the long press and the scroll view.
+    .enabled(isEnabled)
     .minDistance(1)
-    .activateAfterLongPress(1)
     .maxPointers(1)
     .onStart(({ x, y }) => {
       scrub.set(moveScrub(startScrub(shownDay.get().dayIndex), x / radius - 1, y / radius - 1));
@@ -86,6 +86,10 @@ export function useMoonScrub({ date, phaseAngle, size, onDateChange }: MoonScrub
       if (next.isAtLimit && !previous.isAtLimit) scheduleOnRN(signalLimit);
     })
     .onFinalize(() => scrub.set(null));
+
+  // One of the two claims the touch at once, moving or still, before the tear, the sky or the scroll view can.
+  const hold = Gesture.LongPress().enabled(isEnabled).minDuration(HOLD_DURATION_MS);
+  const gesture = Gesture.Simultaneous(turn, hold);
 
   return { gesture, phaseDeg, surfaceRotationDeg, stepByDays: (dayCount) => showDay(dayIndex + dayCount) };
 }

@@ -9,6 +9,7 @@ import { InvalidDateScreen, NotFoundScreen } from "@/ui/NoticeScreen";
 import { PaperDialog } from "@/ui/PaperDialog";
 import { Text } from "@/ui/Text";
 import { colors } from "@/ui/theme";
+import { useIsShortScreen } from "@/ui/useIsShortScreen";
 import { useRouteParameter } from "@/ui/useRouteParameter";
 import { formatTermCategory, formatTermDateRange } from "../termLabels";
 import { TermIllustration } from "./TermIllustration";
@@ -16,6 +17,7 @@ import { TermIllustration } from "./TermIllustration";
 export function TermCardScreen(): ReactElement {
   const term = useRouteParameter("id", z.string().transform(findTerm));
   const date = useRouteParameter("date", dateSchema.default(useToday()));
+  const isShortScreen = useIsShortScreen();
   if (!term) return <NotFoundScreen />;
   if (!date) return <InvalidDateScreen />;
 
@@ -32,7 +34,11 @@ export function TermCardScreen(): ReactElement {
         <Text aria-hidden color={colors.link} style={styles.reading}>
           {term.reading}
         </Text>
-        <Text size={16} lineHeightRatio={1.8} style={styles.meaning}>
+        <Text
+          size={isShortScreen ? 15 : 16}
+          lineHeightRatio={isShortScreen ? 1.65 : 1.8}
+          style={styles.meaning}
+        >
           {term.meaning}
         </Text>
         <View style={styles.footer}>

@@ -10,8 +10,8 @@ import { Gradient } from "@/ui/Gradient";
 import { colors } from "@/ui/theme";
 import { computeFold } from "../foldGeometry";
 
-/** How far the clip extends past the sheet's top and sides, so that only its bottom edge ever cuts the paper. */
-const CLIP_OVERHANG = 420;
+/** How far the clip extends past the sheet's top and sides, so that only its bottom edge cuts even the tallest sheet. */
+const CLIP_OVERHANG = { top: 320, side: 1100 };
 const SHADING_HEIGHT = 110;
 
 const CAST_SHADOW_STOPS = [
@@ -89,10 +89,10 @@ const styles = StyleSheet.create({
   sheet: { flexGrow: 1 },
   clip: {
     flexGrow: 1,
-    marginTop: -CLIP_OVERHANG,
-    marginHorizontal: -CLIP_OVERHANG,
-    paddingTop: CLIP_OVERHANG,
-    paddingHorizontal: CLIP_OVERHANG,
+    marginTop: -CLIP_OVERHANG.top,
+    marginHorizontal: -CLIP_OVERHANG.side,
+    paddingTop: CLIP_OVERHANG.top,
+    paddingHorizontal: CLIP_OVERHANG.side,
     overflow: "hidden",
     transformOrigin: "bottom",
     pointerEvents: "box-none",

@@ -5,14 +5,13 @@ import { PAD_MARGIN } from "@/sheet/sheetLayout";
 import { SETTINGS } from "@/storage/records";
 import { useRecord } from "@/storage/useRecord";
 import { ErrorBanner } from "@/ui/ErrorBanner";
-import { shadows } from "@/ui/theme";
 
 interface TodayErrorProps {
   hasSaveFailed: boolean;
   onRetry: () => void;
 }
 
-/** A storage problem of the Today screen, shown over the binding. */
+/** A storage problem of the Today screen, shown above the pad. */
 export function TodayError({ hasSaveFailed, onRetry }: TodayErrorProps): ReactElement | null {
   const { status } = useRecord(SETTINGS);
   const retryAction = { label: "再試行", onPress: onRetry };
@@ -28,10 +27,7 @@ export function TodayError({ hasSaveFailed, onRetry }: TodayErrorProps): ReactEl
 
 const styles = StyleSheet.create({
   banner: {
-    position: "absolute",
-    top: 0,
-    left: PAD_MARGIN - 8,
-    right: PAD_MARGIN - 8,
-    boxShadow: shadows.small,
+    marginHorizontal: PAD_MARGIN - 4,
+    marginTop: 4,
   },
 });

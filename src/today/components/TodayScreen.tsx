@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useToday } from "@/services/TodayContext";
@@ -8,7 +8,7 @@ import { PadScrollView } from "@/sheet/components/PadScrollView";
 import { PinnedAction } from "@/sheet/components/PinnedAction";
 import { Toolbar, ToolbarButton } from "@/sheet/components/Toolbar";
 import { SkyPressScreen } from "@/sky/components/SkyPressScreen";
-import { useScrollEnd } from "../hooks/useScrollEnd";
+
 import { useScrubbedDate } from "../hooks/useScrubbedDate";
 import { useTearOff } from "../hooks/useTearOff";
 import { TodayCaptions } from "./TodayCaptions";
@@ -18,7 +18,7 @@ import { TodayPages } from "./TodayPages";
 export function TodayScreen(): ReactElement {
   const today = useToday();
   const tearOff = useTearOff();
-  const { isAtEnd, scrollProps } = useScrollEnd();
+  const [isEndVisible, setIsEndVisible] = useState(true);
   const [scrubbedDate, setScrubbedDate] = useScrubbedDate();
 
   const topDate = tearOff.coveringDate ?? today;
@@ -29,14 +29,15 @@ export function TodayScreen(): ReactElement {
     <SkyPressScreen>
       {(skyGesture) => (
         <>
-          <PadScrollView {...scrollProps}>
+          <TodayError hasSaveFailed={tearOff.hasFailed} onRetry={tearOff.retry} />
+          <PadScrollView onEndVisibilityChange={setIsEndVisible}>
             <GestureDetector gesture={skyGesture} touchAction="pan-y">
               <View collapsable={false} style={styles.pad}>
                 <Pad>
                   <TodayPages
                     tearOff={tearOff}
                     // Until the bottom edge of the paper is in view, an upward swipe scrolls.
-                    isSwipeEnabled={isAtEnd && isUntorn && !isBrowsing}
+                    isSwipeEnabled={isEndVisible && isUntorn && !isBrowsing}
                     scrubbedDate={scrubbedDate}
                     onScrub={(date) => setScrubbedDate(date === topDate ? null : date)}
                   />
@@ -56,7 +57,6 @@ export function TodayScreen(): ReactElement {
             <ToolbarButton icon="sky" label="いまの空" onPress={() => router.navigate("/sky")} />
             <ToolbarButton icon="settings" label="設定" onPress={() => router.navigate("/settings")} />
           </Toolbar>
-          <TodayError hasSaveFailed={tearOff.hasFailed} onRetry={tearOff.retry} />
         </>
       )}
     </SkyPressScreen>

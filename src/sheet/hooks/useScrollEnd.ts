@@ -11,13 +11,18 @@ interface ScrollMetrics {
 }
 
 /** Reports whether a scroll view shows the end of its content, and renders only when that changes. */
-export function useScrollEnd(): { isAtEnd: boolean; scrollProps: ScrollViewProps } {
+export function useScrollEnd(onChange?: (isAtEnd: boolean) => void): {
+  isAtEnd: boolean;
+  scrollProps: ScrollViewProps;
+} {
   const metrics = useRef<ScrollMetrics>({ viewportHeight: 0, contentHeight: 0, offset: 0 });
   const [isAtEnd, setIsAtEnd] = useState(true);
 
   function updateMetrics(changes: Partial<ScrollMetrics>): void {
     const { viewportHeight, contentHeight, offset } = Object.assign(metrics.current, changes);
-    setIsAtEnd(offset + viewportHeight >= contentHeight - END_TOLERANCE);
+    const isNowAtEnd = offset + viewportHeight >= contentHeight - END_TOLERANCE;
+    setIsAtEnd(isNowAtEnd);
+    onChange?.(isNowAtEnd);
   }
 
   return {
