@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/ui/NoticeScreen";
+export { ExportScreen as default } from "@/pdf/components/ExportScreen";
