@@ -13,6 +13,7 @@ const FEATURES = [
   "cards",
   "archive",
   "pdf",
+  "licenses",
   "settings",
   "widgets",
 ];
