@@ -20,13 +20,16 @@ const settingsSchema = z.object({
 const sheetSchema = z.object({ date: dateSchema, tornAt: instantSchema });
 // The grapheme limit is not checked on read, because Unicode's segmentation rules change between versions.
 const diaryLineSchema = z.object({ date: dateSchema, text: z.string().min(1), updatedAt: instantSchema });
-const cardDrawSchema = z.object({
-  date: dateSchema,
-  offeredIds: z.array(cardIdSchema).length(3),
-  /** Null from the time the cards are offered until one is picked. */
-  cardId: cardIdSchema.nullable(),
-  pickedAt: instantSchema.nullable(),
-});
+const cardDrawSchema = z
+  .object({
+    date: dateSchema,
+    offeredIds: z.array(cardIdSchema).length(3),
+    /** Null from the time the cards are offered until one is picked. */
+    cardId: cardIdSchema.nullable(),
+    pickedAt: instantSchema.nullable(),
+  })
+  .refine(({ offeredIds }) => new Set(offeredIds).size === offeredIds.length)
+  .refine(({ offeredIds, cardId }) => cardId === null || offeredIds.includes(cardId));
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type TornSheet = z.infer<typeof sheetSchema>;
