@@ -17,7 +17,9 @@ function createProject(platform, testFilePattern) {
 
 module.exports = {
   // The first screen test of a file also compiles the app when the transform cache is empty.
-  testTimeout: 300_000,
+  testTimeout: 120_000,
+  // The default leaves one core idle, which runs the files in sequence on a machine with two.
+  maxWorkers: "100%",
   // Platform-independent tests (.test.ts) run once; screen tests (.test.tsx) run on both presets.
   projects: [createProject("ios", "*.test.{ts,tsx}"), createProject("android", "*.test.tsx")],
 };

@@ -50,6 +50,7 @@ export function createFakeServices(japanTime: string, overrides: Partial<FakeSer
     haptics: new FakeHaptics(),
     audio: new FakeAudioOutput(),
     pdf: { readAssetBase64: async () => "", sharePdf: async () => undefined },
+    formModifiers: { group: [], linkRow: [], createSwitchModifiers: () => [] },
     widgets: { readSnapshot: async () => null, writeSnapshot: async () => undefined },
     ...overrides,
   };

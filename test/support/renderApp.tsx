@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { Profiler } from "react";
 import { AppState, type AppStateStatus } from "react-native";
 import { AppProviders } from "@/shell/AppProviders";
 import type { Store } from "@/storage/store";
@@ -18,6 +19,8 @@ export interface RenderAppOptions extends Partial<FakeServices> {
   time?: string;
   url?: string;
   fontScale?: number;
+  /** Called after each React commit. */
+  onRender?: () => void;
 }
 
 export interface RenderedApp extends FakeServices {
@@ -52,7 +55,8 @@ export async function runAction(action: () => unknown): Promise<void> {
 
 export function pressButton(name: string | RegExp): Promise<void> {
   const button = screen.getByRole("button", { name });
-  return runAction(() => fireEvent.press(button));
+  // A handler's promise is not awaited: one that resolves after a render would never settle inside `act`.
+  return runAction(() => void fireEvent.press(button));
 }
 
 export function setAppState(status: AppStateStatus): Promise<void> {
@@ -65,6 +69,7 @@ export async function renderApp({
   time = `${TODAY} 12:00`,
   url = "/",
   fontScale = 1,
+  onRender = () => undefined,
   ...overrides
 }: RenderAppOptions = {}): Promise<RenderedApp> {
   jest.useFakeTimers();
@@ -78,7 +83,9 @@ export async function renderApp({
     wrapper: ({ children }) => (
       <AppProviders services={services} fontScale={fontScale}>
         <StoreProbe />
-        {children}
+        <Profiler id="app" onRender={onRender}>
+          {children}
+        </Profiler>
       </AppProviders>
     ),
   });
