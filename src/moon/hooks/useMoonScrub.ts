@@ -71,7 +71,7 @@ export function useMoonScrub({ date, phaseAngle, size, onDateChange }: MoonScrub
     .enabled(isEnabled)
     .minDistance(1)
     .maxPointers(1)
-    .onStart(({ x, y }) => {
+    .onBegin(({ x, y }) => {
       scrub.set(moveScrub(startScrub(shownDay.get().dayIndex), x / radius - 1, y / radius - 1));
     })
     .onUpdate(({ x, y }) => {
