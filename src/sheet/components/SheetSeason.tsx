@@ -20,7 +20,7 @@ export function SheetSeason({ content }: { content: SheetContent }): ReactElemen
   const picture = getPrintPicture(microSeason.id);
   const scale = useSheetScale();
   const fontScale = useFontScale(1.2);
-  const kanjiSize = (microSeason.kanji.length > 3 ? 24 : 30) * Math.min(Math.max(scale, 0.85), 1);
+  const kanjiSize = (microSeason.kanji.length > 3 ? 24 : 30) * Math.min(Math.max(scale, 0.85), 1.12);
   return (
     <TermButton
       term={microSeason}

@@ -34,6 +34,7 @@ export function TearablePage({
       <GestureDetector gesture={gesture} touchAction={isSwipeEnabled ? "pan-up" : "pan-y"}>
         <Animated.View style={[styles.paper, detachStyle]}>
           <FoldedPaper lift={lift} isFoldable={phase !== "flat"}>
+            {phase === "detaching" && <View style={styles.shadow} />}
             {children}
           </FoldedPaper>
         </Animated.View>
@@ -45,6 +46,8 @@ export function TearablePage({
 const styles = StyleSheet.create({
   page: { width: "100%" },
   covering: { marginLeft: "-100%" },
+  // Starts below the torn edge, which is not rectangular.
+  shadow: { position: "absolute", inset: 0, top: 8, boxShadow: "2px 1px 10px rgba(6, 16, 32, 0.4)" },
   inert: { pointerEvents: "none" },
   paper: { flexGrow: 1, transformOrigin: "top left" },
 });
