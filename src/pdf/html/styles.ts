@@ -79,7 +79,9 @@ article > figure { position: relative; flex: 1; margin-top: 15px }
 figure > * { position: absolute; top: 0; height: 100% }
 /* The frame clips the print. With object-fit, Chromium decodes it for every page and prints 3 times slower. */
 figure div { width: 326px; border: 1px solid ${colors.text}; overflow: hidden }
-figure p { position: absolute; left: 50%; height: 100%; aspect-ratio: 3 / 2; transform: translateX(-50%) }
+figure p {
+  position: absolute; left: 50%; height: 100%; min-height: 216px; aspect-ratio: 3 / 2; transform: translateX(-50%);
+}
 h3, small { writing-mode: vertical-rl; white-space: nowrap }
 h3 { right: 20px; width: 40px; font-size: 31px; line-height: 40px; letter-spacing: 6px }
 h3 i {
