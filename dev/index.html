@@ -37,6 +37,21 @@
       select {
         margin: 0 10px;
       }
+      /* The browser's navigator shows a form sheet as a full page. These rules present it as a phone does. */
+      [data-testid="form-sheet"] {
+        flex-grow: 0 !important;
+        margin-top: auto !important;
+        border-radius: 16px 16px 0 0;
+      }
+      div:has(> [data-testid="form-sheet"]) {
+        background: rgb(0 0 0 / 40%) !important;
+      }
+      div:has(> div > div > [data-testid="form-sheet"]) {
+        background: none !important;
+      }
+      div:has(+ div > div > div > [data-testid="form-sheet"]) {
+        display: flex !important;
+      }
     </style>
   </head>
   <body>

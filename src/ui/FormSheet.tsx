@@ -14,6 +14,7 @@ export function FormSheet({ title, children }: { title: string; children: ReactN
   const paddingBottom = (Platform.OS === "ios" ? 0 : insets.bottom) + 24;
   return (
     <ScrollView
+      testID="form-sheet"
       nestedScrollEnabled
       alwaysBounceVertical={false}
       style={[styles.sheet, { maxHeight: height - insets.top }]}
