@@ -40,6 +40,7 @@ describe("moon scrub", () => {
     const [start, nextDay, ...sameDayPoints] = getDialPoints([0, DAY_DEG, 1, 2, 3, 4, 5]);
     onRender.mockClear();
 
+    await firePanPhase("moon-scrub", "onBegin", start);
     await firePanPhase("moon-scrub", "onStart", start);
     for (const point of sameDayPoints) await firePanPhase("moon-scrub", "onUpdate", point);
     expect(onRender).not.toHaveBeenCalled();

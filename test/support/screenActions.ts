@@ -43,7 +43,7 @@ export function fireTearSwipe(distance: number): void {
 /** Delivers one phase of a pan. `fireGestureHandler` always ends a gesture, so it cannot hold one. */
 export function firePanPhase(
   testId: string,
-  phase: "onStart" | "onUpdate" | "onEnd" | "onFinalize",
+  phase: "onBegin" | "onStart" | "onUpdate" | "onEnd",
   event: object = {},
 ): Promise<void> {
   const { handlers } = getByGestureTestId(testId) as PanGesture;
