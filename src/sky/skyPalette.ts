@@ -26,7 +26,7 @@ export const SKY_PALETTES: Record<SkyPeriod, SkyPalette> = {
     ],
     sea: [
       [0, "#5E97B5"],
-      [0.3, colors.link],
+      [0.25, "#25527A"],
       [1, colors.binding],
     ],
     text: "#14263F",

@@ -5,7 +5,6 @@ import { useStorageQuery } from "@/storage/useStorageQuery";
 import { FormSheet } from "@/ui/FormSheet";
 import { QueryStates } from "@/ui/QueryStates";
 import { SCREEN_PADDING } from "@/ui/theme";
-import { SCREEN_PADDING } from "@/ui/theme";
 import { useRouteParameter } from "@/ui/useRouteParameter";
 import { ExportForm } from "./ExportForm";
 

@@ -46,21 +46,29 @@ export function createAudioOutput(): AudioOutput {
     }, FADE.intervalMs);
   }
 
+  async function playEffect(name: SoundName): Promise<void> {
+    const player = await getPlayer(name);
+    // On Android, seeking a finished player that is not paused restarts it without the silent mode check.
+    player.pause();
+    await player.seekTo(0);
+    player.play();
+  }
+
+  /** A sound that fails, as during a call, is skipped, and the next one sets the audio mode again. */
+  function resetAudioMode(): void {
+    audioMode = undefined;
+  }
+
+  function changeLoopUserCount(change: number): void {
+    loopUserCount += change;
+    updateLoop().catch(resetAudioMode);
+  }
+
   return {
-    async playEffect(name) {
-      const player = await getPlayer(name);
-      // On Android, seeking a finished player that is not paused restarts it without the silent mode check.
-      player.pause();
-      await player.seekTo(0);
-      player.play();
-    },
+    playEffect: (name) => void playEffect(name).catch(resetAudioMode),
     startLoop() {
-      loopUserCount++;
-      void updateLoop();
-      return () => {
-        loopUserCount--;
-        void updateLoop();
-      };
+      changeLoopUserCount(1);
+      return () => changeLoopUserCount(-1);
     },
   };
 }

@@ -6,7 +6,7 @@ import { useSettings } from "@/settings/hooks/useSettings";
 import { useSoundEffects } from "@/settings/hooks/useSound";
 import { useStore } from "@/storage/StoreContext";
 import { useSaveAction } from "@/storage/useSaveAction";
-import { getCoveringDate, recordUncoveredSheet, tearSheet } from "../sheetActions";
+import { getCoveringDate, loadTodayRecords, recordUncoveredSheet, tearSheet } from "../sheetActions";
 
 export interface TearOff {
   /** The date of the sheet that lies on today's, until it has left the screen. */
@@ -14,7 +14,7 @@ export interface TearOff {
   isDetaching: boolean;
   hasFailed: boolean;
   tear: () => Promise<boolean>;
-  /** Repeats the write that failed. */
+  /** Repeats the reads and the write that failed. */
   retry: () => void;
   finishDetaching: () => void;
 }
@@ -54,12 +54,18 @@ export function useTearOff(): TearOff {
     return pendingTear.current;
   }
 
+  function retry(): void {
+    void loadTodayRecords(store, today);
+    if (storedCoveringDate === null) recordToday();
+    else void tear();
+  }
+
   return {
     coveringDate: torn && torn.date < today ? torn.date : storedCoveringDate,
     isDetaching: torn?.isStored ?? false,
     hasFailed,
     tear,
-    retry: storedCoveringDate === null ? recordToday : tear,
+    retry,
     finishDetaching: () => setTorn(null),
   };
 }
