@@ -11,6 +11,11 @@ export function formatKanjiNumber(value: number): string {
   return tensText + KANJI_DIGITS[value % 10];
 }
 
+/** Formats a count as 3,650. `toLocaleString` builds a formatter on each call, which slows the moon dial. */
+export function formatCount(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ",");
+}
+
 /** Formats `date` as 1月17日. */
 export function formatMonthDay(date: string): string {
   const { month, day } = parseDate(date);

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { useSettings } from "@/settings/hooks/useSettings";
 import { useStorageQuery } from "@/storage/useStorageQuery";
 import { Button } from "@/ui/Button";
+import { formatCount } from "@/ui/japaneseFormat";
 import { returnToToday } from "@/ui/navigation";
 import { NavigationAction, NavigationBar } from "@/ui/NavigationBar";
 import { Notice } from "@/ui/Notice";
@@ -28,9 +29,7 @@ function MonthList({ months }: { months: ArchiveMonth[] }): ReactElement {
       data={months}
       keyExtractor={({ yearMonth }) => yearMonth}
       renderItem={({ item }) => <MonthRow month={item} />}
-      ListHeaderComponent={
-        <ScreenTitle title="紙の束" detail={`${countSheets(months).toLocaleString("ja-JP")}枚`} />
-      }
+      ListHeaderComponent={<ScreenTitle title="紙の束" detail={`${formatCount(countSheets(months))}枚`} />}
       initialNumToRender={7}
       windowSize={5}
       contentContainerStyle={[styles.list, bottomPadding]}
