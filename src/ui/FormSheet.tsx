@@ -6,12 +6,17 @@ import { DialogCloseButton } from "./DialogCloseButton";
 import { Text } from "./Text";
 import { colors, SCREEN_PADDING } from "./theme";
 
+/** iOS adds the bottom inset to a fitted sheet itself. */
+export function useFormSheetBottomPadding(): number {
+  const { bottom } = useSafeAreaInsets();
+  return (Platform.OS === "ios" ? 0 : bottom) + 24;
+}
+
 /** The content of a `formSheet` route, which is as tall as its content and scrolls beyond the screen's height. */
 export function FormSheet({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  // iOS adds the bottom inset to a fitted sheet itself.
-  const paddingBottom = (Platform.OS === "ios" ? 0 : insets.bottom) + 24;
+  const paddingBottom = useFormSheetBottomPadding();
   return (
     <ScrollView
       testID="form-sheet"

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { listArchiveMonths, yearMonthSchema } from "@/archive/archiveQueries";
 import { useStorageQuery } from "@/storage/useStorageQuery";
-import { FormSheet } from "@/ui/FormSheet";
+import { FormSheet, useFormSheetBottomPadding } from "@/ui/FormSheet";
 import { QueryStates } from "@/ui/QueryStates";
 import { SCREEN_PADDING } from "@/ui/theme";
 import { useRouteParameter } from "@/ui/useRouteParameter";
@@ -11,9 +11,10 @@ import { ExportForm } from "./ExportForm";
 export function ExportScreen(): ReactElement {
   const query = useStorageQuery(listArchiveMonths);
   const requestedMonth = useRouteParameter("month", yearMonthSchema);
+  const bottomPadding = useFormSheetBottomPadding();
   return (
     <FormSheet title="紙の束を綴じる">
-      <View style={query.status !== "loaded" && styles.notice}>
+      <View style={query.status !== "loaded" && [styles.notice, { marginBottom: -bottomPadding }]}>
         <QueryStates query={query}>
           {(months) => <ExportForm months={months} requestedMonth={requestedMonth} />}
         </QueryStates>

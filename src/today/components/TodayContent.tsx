@@ -7,7 +7,6 @@ import { Pad } from "@/sheet/components/Pad";
 import { PadScrollView } from "@/sheet/components/PadScrollView";
 import { PinnedAction } from "@/sheet/components/PinnedAction";
 import { Toolbar, ToolbarButton } from "@/sheet/components/Toolbar";
-
 import { useScrubbedDate } from "../hooks/useScrubbedDate";
 import { useTearOff } from "../hooks/useTearOff";
 import { TodayCaptions } from "./TodayCaptions";
