@@ -32,7 +32,7 @@
         justify-content: space-between;
       }
       button {
-        min-height: 44px;
+        min-height: 44px !important;
       }
       select {
         margin: 0 10px;

@@ -69,6 +69,15 @@ test("a tap outside asks before discarding unsaved text", async ({ preview, page
   await expect(page.getByRole("textbox")).toHaveValue("大根を煮た。");
 });
 
+test("unsaved text survives a clock that leaves the supported range", async ({ preview, page }) => {
+  await preview.launch();
+  await typeLine(preview, "大根を煮た。");
+  await preview.setJapanTime("2101-01-01T09:00:00");
+  await page.getByRole("heading", { name: "端末の日付をお確かめください" }).waitFor();
+  await preview.setJapanTime(`${TODAY}T09:00:00`);
+  await expect(page.getByRole("textbox")).toHaveValue("大根を煮た。");
+});
+
 test("a line edited on a past sheet shows in its month after going back", async ({ preview, page }) => {
   await preview.launch({
     items: createSampleHistory({ lastDate: TODAY, dayCount: 5 }),

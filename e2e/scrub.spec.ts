@@ -91,9 +91,18 @@ test("turning the moon of an untorn sheet neither tears it nor stores anything",
   await preview.turnMoon(360, { radius: 90 });
   await preview.releaseTouch();
   await preview.waitForTransitions();
-  await preview.getButton("きょうに戻る").tap();
+  await preview.getButton("もとの紙に戻る").tap();
   await expect(preview.getSheetDate("2027年1月16日")).toBeVisible();
   expect(await preview.listStoredItems()).toEqual(items);
+});
+
+test("a new day replaces a scrubbed date with the sheet to tear", async ({ preview }) => {
+  await preview.launch(torn);
+  await preview.turnMoon(61);
+  await preview.releaseTouch();
+  await preview.setJapanTime("2027-01-18T07:00:00");
+  await expect(preview.getSheetDate("2027年1月17日")).toBeVisible();
+  await expect(preview.getButton("上へめくって、きょうへ")).toBeVisible();
 });
 
 test("resting a finger on the moon does not open the sky", async ({ preview, page }) => {

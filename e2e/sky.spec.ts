@@ -65,3 +65,9 @@ test("acceptance check 9: the tomorrow strip appears at 18:00 without interactio
   await preview.setJapanTime(`${TODAY}T17:59:58`);
   await expect(strip).toBeVisible();
 });
+
+test("the tomorrow strip is in view without scrolling on the smallest screen", async ({ preview, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await preview.launch({ japanTime: `${TODAY}T18:00:00` });
+  await expect(page.getByLabel(/^あしたの海/)).toBeInViewport({ ratio: 1 });
+});

@@ -90,6 +90,30 @@ test("lifting the paper does not render React per frame", async ({ preview, page
   expect(await getCommitCount()).toBe(commitCount);
 });
 
+test("a double tap on the hint does not open the line editor", async ({ preview, page }) => {
+  await preview.launch(untorn);
+  const { x, y } = await preview.getCenter(preview.getButton(TEAR_HINT));
+  await page.touchscreen.tap(x, y - 16);
+  await page.touchscreen.tap(x, y - 16);
+  await expect(preview.getSheetDate("2027年1月17日")).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("the sheet stays when the clock goes back to its date during the tear", async ({ preview }) => {
+  await preview.launch(untorn);
+  await preview.getButton(TEAR_HINT).tap();
+  await preview.setJapanTime(`${YESTERDAY}T23:00:00`);
+  await preview.waitForTransitions();
+  await expect(preview.getSheetDate("2027年1月16日")).toBeInViewport();
+});
+
+test("the first swipe tears on a 375×667 screen", async ({ preview, page }) => {
+  await page.setViewportSize({ width: 375, height: 647 });
+  await preview.launch(untorn);
+  await preview.swipeUp(170);
+  await expect(preview.getSheetDate("2027年1月17日")).toBeVisible();
+});
+
 test.describe("on a screen too short for the sheet", () => {
   test.use({ viewport: { width: 320, height: 568 } });
 

@@ -43,6 +43,6 @@ export const PDF_SCENES: Record<string, Scene> = {
     act: (preview) => preview.page.mouse.move(160, 300).then(() => preview.page.mouse.wheel(0, 1100)),
   },
   "licenses-font": { path: "/licenses", act: openLicense(/^しっぽり明朝/) },
-  "licenses-data": { path: "/licenses?name=XHIP" },
-  "licenses-library": { path: "/licenses?name=@react-native-async-storage/async-storage" },
+  "licenses-data": { path: "/license?name=XHIP" },
+  "licenses-library": { path: "/license?name=@react-native-async-storage/async-storage" },
 };

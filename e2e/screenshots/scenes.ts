@@ -96,6 +96,10 @@ export const SCENES: Record<string, Scene> = {
   "cards-picked": { items: undrawn, path: "/cards", act: tap("左の札をめくる") },
   "cards-save-error": { items: undrawn, path: "/cards", failWrites: true },
   "cards-read-error": { items: { ...history, [`draw:${TODAY}`]: "{" }, path: "/cards" },
+  "cards-hidden": {
+    items: { ...history, settings: JSON.stringify({ ...JSON.parse(history.settings), showCard: false }) },
+    path: "/cards",
+  },
   "album-full": { items: createSampleHistory({ lastDate: TODAY, dayCount: 17 }), path: "/album" },
   "album-empty": { path: "/album" },
   "album-loading": { path: "/album", stallKeyListing: true },

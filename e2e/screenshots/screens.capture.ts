@@ -4,6 +4,7 @@ import { SCENES } from "./scenes";
 
 const DEVICES = [
   { name: "320x568", width: 320, height: 568, insets: { top: 20, bottom: 0 }, fontScale: 1 },
+  { name: "375x667", width: 375, height: 667, insets: { top: 20, bottom: 0 }, fontScale: 1 },
   { name: "390x844", width: 390, height: 844, insets: { top: 47, bottom: 34 }, fontScale: 1 },
   { name: "430x932", width: 430, height: 932, insets: { top: 59, bottom: 34 }, fontScale: 1 },
   { name: "large-text", width: 390, height: 844, insets: { top: 47, bottom: 34 }, fontScale: 2 },

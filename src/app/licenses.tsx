@@ -1,1 +1,1 @@
-export { LicensesScreen as default } from "@/licenses/components/LicensesScreen";
+export { LicenseListScreen as default } from "@/licenses/components/LicenseScreens";

@@ -17,4 +17,5 @@ export { getHolidayName } from "./holidays";
 export { formatJapanTime, getJapanDate, getJapanMidnightMs } from "./japanTime";
 export { computeRiseSetTimes, type RiseSetTimes } from "./riseSetTimes";
 export { computeTermDateRange } from "./termDateRange";
+export { formatTermId } from "./termId";
 export { getTideName } from "./tide";

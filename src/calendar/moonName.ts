@@ -2,6 +2,7 @@ import { computePhaseInstantMs, type PrincipalPhase } from "../astronomy/lunatio
 import { getJapanEpochDay } from "./japanTime";
 import { getMonthStartDay } from "./lunations";
 import { memoize } from "./memoize";
+import { formatTermId } from "./termId";
 
 /** The lunar days on which the phases after the new moon fall in `lunation`. */
 const getPhaseLunarDays = memoize((lunation) => {
@@ -21,5 +22,5 @@ export function getMoonNameId(lunation: number, lunarDay: number): string {
   if (lunarDay === phaseLunarDays.firstQuarter) return "moon-first-quarter";
   if (lunarDay === phaseLunarDays.full) return "moon-full";
   if (lunarDay === phaseLunarDays.lastQuarter) return "moon-last-quarter";
-  return `moon-day-${String(lunarDay).padStart(2, "0")}`;
+  return formatTermId("moon-day", lunarDay);
 }

@@ -1,5 +1,6 @@
 import { normalizeDegrees } from "../astronomy/angles";
 import { computeLatestCrossingDeg, MICRO_SEASON_SPAN_DEG } from "./solarLongitude";
+import { formatTermId } from "./termId";
 
 type SolarTerms = { solarTermId: string; microSeasonId: string; isSolarTermStart: boolean };
 
@@ -10,11 +11,8 @@ const SOLAR_TERM_SPAN_DEG = 15;
 const SOLAR_TERM_IDS = createIds("solar-term", SOLAR_TERM_SPAN_DEG);
 const MICRO_SEASON_IDS = createIds("micro-season", MICRO_SEASON_SPAN_DEG);
 
-function createIds(prefix: string, spanDeg: number): string[] {
-  return Array.from(
-    { length: 360 / spanDeg },
-    (_, index) => `${prefix}-${String(index + 1).padStart(2, "0")}`,
-  );
+function createIds(prefix: "solar-term" | "micro-season", spanDeg: number): string[] {
+  return Array.from({ length: 360 / spanDeg }, (_, index) => formatTermId(prefix, index + 1));
 }
 
 export function computeSolarTerms(epochDay: number): SolarTerms {

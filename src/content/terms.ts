@@ -1,3 +1,4 @@
+import { formatTermId } from "@/calendar";
 import lunarMonths from "./data/lunarMonths.json";
 import microSeasons from "./data/microSeasons.json";
 import moonNames from "./data/moonNames.json";
@@ -56,5 +57,5 @@ export function getTideTermId(tideName: keyof typeof TIDE_TERM_IDS): string {
 
 /** Returns the term id of `lunarMonth`, 1 to 12. */
 export function getLunarMonthTermId(lunarMonth: number): string {
-  return `lunar-month-${String(lunarMonth).padStart(2, "0")}`;
+  return formatTermId("lunar-month", lunarMonth);
 }

@@ -1,12 +1,5 @@
-import {
-  formatDate,
-  getDaysInMonth,
-  getJapaneseEra,
-  MAX_DATE,
-  MIN_DATE,
-  parseDate,
-  type DateParts,
-} from "@/calendar";
+import { formatDate, getDaysInMonth, MAX_DATE, MIN_DATE, parseDate, type DateParts } from "@/calendar";
+import { formatEraYear } from "@/ui/japaneseFormat";
 import type { PickerOption } from "@/ui/OptionPicker";
 
 /** Replaces parts of `date`, and moves a day that the resulting month lacks to that month's last day. */
@@ -24,10 +17,11 @@ function listOptions(first: number, last: number, formatLabel: (value: number) =
 
 /** In a year with two eras, the label names the era of the selected month and day. */
 export function listYearOptions(date: string): PickerOption[] {
-  return listOptions(parseDate(MIN_DATE).year, parseDate(MAX_DATE).year, (year) => {
-    const era = getJapaneseEra(changeDateParts(date, { year }));
-    return `${year}年 ${era.name}${era.year === 1 ? "元" : era.year}年`;
-  });
+  return listOptions(
+    parseDate(MIN_DATE).year,
+    parseDate(MAX_DATE).year,
+    (year) => `${year}年 ${formatEraYear(changeDateParts(date, { year }), String)}`,
+  );
 }
 
 export const MONTH_OPTIONS = listOptions(1, 12, (month) => `${month}月`);

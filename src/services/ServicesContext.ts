@@ -1,4 +1,4 @@
-import { createRequiredContext } from "@/ui/createRequiredContext";
+import { createRequiredContext } from "./createRequiredContext";
 import type { Services } from "./types";
 
 export const [ServicesContext, useServices] = createRequiredContext<Services>("ServicesContext");

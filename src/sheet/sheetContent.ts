@@ -1,15 +1,8 @@
-import {
-  computeDayAstro,
-  getHolidayName,
-  getJapaneseEra,
-  getWeekdayIndex,
-  parseDate,
-  type DayAstro,
-} from "@/calendar";
+import { computeDayAstro, getHolidayName, getWeekdayIndex, parseDate, type DayAstro } from "@/calendar";
 import { getNote } from "@/content/notes";
 import { getLunarMonthTermId, getTerm, getTideTermId, LEAP_MONTH_TERM_ID, type Term } from "@/content/terms";
 import { getMicroSeasonPosition } from "@/terms/termLabels";
-import { formatKanjiNumber, WEEKDAY_NAMES } from "@/ui/japaneseFormat";
+import { formatEraYear, formatKanjiNumber, WEEKDAY_NAMES } from "@/ui/japaneseFormat";
 import type { DayColorRole } from "@/ui/theme";
 
 /** Everything printed on one day's sheet. The screen, the PDF and the widgets all show these values. */
@@ -54,11 +47,6 @@ export function getWeekdayColorRole(weekdayIndex: number): DayColorRole {
   return weekdayIndex === 6 ? "saturday" : "weekday";
 }
 
-function formatEraYear(date: string): string {
-  const { name, year } = getJapaneseEra(date);
-  return `${name}${year === 1 ? "元" : formatKanjiNumber(year)}年`;
-}
-
 function formatLunisolarDate({ leapMonth, lunarMonth, lunarDay }: DayAstro): string {
   return `${leapMonth ? "閏" : ""}${formatKanjiNumber(lunarMonth)}月${formatKanjiNumber(lunarDay)}日`;
 }
@@ -70,7 +58,7 @@ export function buildSheetContent(date: string): SheetContent {
   return {
     date,
     ...parseDate(date),
-    eraLabel: formatEraYear(date),
+    eraLabel: formatEraYear(date, formatKanjiNumber),
     weekdayLabel: `${WEEKDAY_NAMES[weekdayIndex]}曜日`,
     holidayName,
     colorRole: holidayName ? "holiday" : getWeekdayColorRole(weekdayIndex),

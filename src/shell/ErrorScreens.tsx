@@ -8,7 +8,7 @@ import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { colors } from "@/ui/theme";
 
-/** Replaces the whole navigator, so it uses neither navigation nor storage. */
+/** Covers or replaces the navigator, so it uses neither navigation nor storage. */
 function RootNotice(props: ComponentProps<typeof Notice>): ReactElement {
   const { top } = useSafeAreaInsets();
   useEffect(() => SplashScreen.hide(), []);
@@ -25,7 +25,9 @@ export function ClockErrorScreen(): ReactElement {
   return (
     <RootNotice
       title="端末の日付をお確かめください"
-      message={"この暦は、1900年から2100年までです。\n端末の設定で日付を直すと、\nきょうの紙がひらきます。"}
+      message={
+        "この暦が使えるのは、\n1900年から2100年までです。\n端末の設定で日付を直すと、\nきょうの紙がひらきます。"
+      }
     />
   );
 }
@@ -38,4 +40,6 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.background } });
+const styles = StyleSheet.create({
+  screen: { position: "absolute", inset: 0, backgroundColor: colors.background },
+});

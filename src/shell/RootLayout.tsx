@@ -1,5 +1,6 @@
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState, type ReactElement } from "react";
+import { View } from "react-native";
 import { getJapanDate, isSupportedDate } from "@/calendar";
 import { useServices } from "@/services/ServicesContext";
 import { TodayContext } from "@/services/TodayContext";
@@ -39,6 +40,18 @@ function LoadedApp({ today }: { today: string }): ReactElement | null {
 }
 
 export function RootLayout(): ReactElement {
-  const today = useClockValue(getJapanDate);
-  return isSupportedDate(today) ? <LoadedApp today={today} /> : <ClockErrorScreen />;
+  const clockDate = useClockValue(getJapanDate);
+  const isClockSupported = isSupportedDate(clockDate);
+  // The app stays mounted on its last supported date under the clock error, so that unsaved text survives.
+  const [today, setToday] = useState(isClockSupported ? clockDate : null);
+  if (isClockSupported && clockDate !== today) setToday(clockDate);
+
+  return (
+    <>
+      <View aria-hidden={!isClockSupported} style={{ flex: 1 }}>
+        {today && <LoadedApp today={today} />}
+      </View>
+      {!isClockSupported && <ClockErrorScreen />}
+    </>
+  );
 }

@@ -1,4 +1,4 @@
-import { createRequiredContext } from "@/ui/createRequiredContext";
+import { createRequiredContext } from "@/services/createRequiredContext";
 import type { Store } from "./store";
 
 export const [StoreContext, useStore] = createRequiredContext<Store>("StoreContext");

@@ -1,4 +1,4 @@
-import { computeTermDateRange } from "@/calendar";
+import { computeTermDateRange, formatTermId } from "@/calendar";
 import { getTerm, type Term } from "@/content/terms";
 import { DEGREES_PER_DAY } from "@/moon/scrubMath";
 import { formatKanjiNumber, formatMonthDay } from "@/ui/japaneseFormat";
@@ -19,10 +19,6 @@ function getTermNumber(termId: string): number {
 
 export function getMicroSeasonPosition(microSeasonId: string): string {
   return POSITION_NAMES[(getTermNumber(microSeasonId) - 1) % POSITION_NAMES.length];
-}
-
-function formatTermId(prefix: string, termNumber: number): string {
-  return `${prefix}-${String(termNumber).padStart(2, "0")}`;
 }
 
 /** Returns the ids of the three micro-seasons of a solar term. */

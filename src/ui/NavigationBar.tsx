@@ -10,17 +10,20 @@ const MAX_LABEL_SCALE = 1.4;
 
 interface NavigationActionProps {
   label: string;
+  /** What a screen reader adds to the label. */
+  hint?: string;
   onPress: () => void;
   color?: string;
 }
 
 export function NavigationAction({
   label,
+  hint,
   onPress,
   color = colors.link,
 }: NavigationActionProps): ReactElement {
   return (
-    <Touchable label={label} onPress={onPress} style={styles.action}>
+    <Touchable label={label} accessibilityHint={hint} onPress={onPress} style={styles.action}>
       <Text size={16} color={color} maxScale={MAX_LABEL_SCALE}>
         {label}
       </Text>

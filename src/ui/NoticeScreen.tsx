@@ -24,8 +24,8 @@ export function NotFoundScreen(): ReactElement {
 export function InvalidDateScreen(): ReactElement {
   return (
     <NoticeScreen
-      title="この日付は開けません"
-      message={"1900年1月1日から\n2100年12月31日までの日付を開けます。"}
+      title="この日付はひらけません"
+      message={"1900年1月1日から\n2100年12月31日までをひらけます。"}
     />
   );
 }

@@ -1,7 +1,10 @@
 import { Picker } from "@react-native-picker/picker";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { colors, fonts } from "./theme";
+
+/** Several wheels fit side by side on iOS. Android's fields need more width, and go on separate rows. */
+export const HAS_WHEELS = Platform.OS === "ios";
 
 export interface PickerOption {
   value: string;

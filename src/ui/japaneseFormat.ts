@@ -1,4 +1,4 @@
-import { parseDate } from "@/calendar";
+import { getJapaneseEra, parseDate } from "@/calendar";
 
 const KANJI_DIGITS = ["", "一", "二", "三", "四", "五", "六", "七", "八", "九"];
 
@@ -14,6 +14,12 @@ export function formatKanjiNumber(value: number): string {
 /** Formats a count as 3,650. `toLocaleString` builds a formatter on each call, which slows the moon dial. */
 export function formatCount(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ",");
+}
+
+/** Formats the era year of `date`, such as 令和九年 or 令和9年. The first year of an era is 元年. */
+export function formatEraYear(date: string, formatNumber: (year: number) => string): string {
+  const { name, year } = getJapaneseEra(date);
+  return `${name}${year === 1 ? "元" : formatNumber(year)}年`;
 }
 
 /** Formats `date` as 1月17日. */

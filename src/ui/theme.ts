@@ -40,7 +40,7 @@ export const fonts = {
 
 export const shadows = {
   small: "0 1px 2px rgba(35, 38, 43, 0.2)",
-  large: "0 8px 18px rgba(6, 16, 32, 0.36)",
+  large: "0 5px 13px rgba(6, 16, 32, 0.4)",
 } as const;
 
 export const MIN_TOUCH_SIZE = 44;

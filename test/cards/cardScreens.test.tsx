@@ -1,4 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import { addDays } from "@/calendar";
+import { DEFAULT_SETTINGS } from "@/storage/records";
+import { serializeRecord } from "@/storage/serialization";
 import type { MemoryStorage } from "../support/memoryStorage";
 import {
   advanceTime,
@@ -47,7 +50,7 @@ describe("the card draw", () => {
     expect([screen.queryByRole("button", FACE_DOWN_CARD), audio.playedNames]).toEqual([null, []]);
   });
 
-  it("records a pick after midnight for the day of its offer", async () => {
+  it("records a pick after midnight for the new day", async () => {
     const { storage } = await renderApp({
       time: `${TODAY} 23:59`,
       url: "/cards",
@@ -57,7 +60,24 @@ describe("the card draw", () => {
     await advanceTime(120_000);
     await pressButton("左の札をめくる");
 
-    expect([storage.listKeys("draw:"), storage.getRecord(DRAW_KEY)?.cardId]).toEqual([[DRAW_KEY], 1]);
+    expect(storage.getRecord(DRAW_KEY)?.cardId).toBeNull();
+    expect(storage.getRecord(`draw:${addDays(TODAY, 1)}`)?.cardId).toEqual(expect.any(Number));
+  });
+
+  it("says in the slot that an invalid draw could not be read", async () => {
+    await renderApp({ storage: createStorage({ [DRAW_KEY]: "{" }) });
+
+    expect(
+      screen.getByRole("button", { name: "きょうの海の札、札を読み込めませんでした" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("offers nothing through a link while the card is hidden", async () => {
+    const settings = serializeRecord({ ...DEFAULT_SETTINGS, showCard: false });
+    const { storage } = await renderApp({ url: "/cards", storage: createStorage({ settings }) });
+
+    expect(screen.getByRole("heading", { name: "海の札はかくしてあります" })).toBeOnTheScreen();
+    expect(storage.listKeys("draw:")).toEqual([]);
   });
 
   it("offers no card until the offer has been stored", async () => {
@@ -98,7 +118,7 @@ describe("the album", () => {
     });
 
     expect(screen.getByRole("button", { name: "くじら、2回、最後は2027年1月16日" })).toBeOnTheScreen();
-    expect(screen.getAllByLabelText("まだ開いていない札")).toHaveLength(21);
+    expect(screen.getAllByLabelText("まだめくっていない札")).toHaveLength(21);
   });
 
   it("opens an opened card at full size", async () => {

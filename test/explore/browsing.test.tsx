@@ -114,7 +114,7 @@ describe("moon scrub", () => {
     const { storage } = await renderApp({ storage: createStorage(createTornItems([YESTERDAY])) });
 
     await stepMoon("increment");
-    await pressButton("きょうに戻る");
+    await pressButton("もとの紙に戻る");
 
     expect(screen.getByRole("button", { name: TEAR_LABEL })).toBeOnTheScreen();
     expect(storage.writtenKeys).toEqual([]);

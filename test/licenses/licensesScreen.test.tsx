@@ -21,13 +21,13 @@ describe("the licences screen", () => {
   });
 
   it("cites a source that has no licence text", async () => {
-    await renderApp({ url: "/licenses?name=XHIP" });
+    await renderApp({ url: "/license?name=XHIP" });
 
     expect(screen.getByText(/An Extended Hipparcos Compilation/)).toBeOnTheScreen();
   });
 
   it("shows the not-found screen for an unknown name", async () => {
-    await renderApp({ url: "/licenses?name=unknown" });
+    await renderApp({ url: "/license?name=unknown" });
 
     expect(screen.getByText("ページが見つかりません")).toBeOnTheScreen();
   });

@@ -30,6 +30,7 @@ function MonthPage({ yearMonth }: { yearMonth: string }): ReactElement {
       <NavigationBar>
         <NavigationAction
           label="綴じる"
+          hint="紙の束をPDFにします"
           onPress={() => router.navigate({ pathname: "/export", params: { month: yearMonth } })}
         />
       </NavigationBar>

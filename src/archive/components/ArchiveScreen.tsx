@@ -44,7 +44,11 @@ export function ArchiveScreen(): ReactElement {
     <Screen>
       <NavigationBar>
         {showCard && <NavigationAction label="札の帖" onPress={() => router.navigate("/album")} />}
-        <NavigationAction label="綴じる" onPress={() => router.navigate("/export")} />
+        <NavigationAction
+          label="綴じる"
+          hint="紙の束をPDFにします"
+          onPress={() => router.navigate("/export")}
+        />
       </NavigationBar>
       <QueryStates query={query}>{(months) => <MonthList months={months} />}</QueryStates>
     </Screen>

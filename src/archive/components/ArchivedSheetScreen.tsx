@@ -23,10 +23,10 @@ function ArchivedSheet({ date }: { date: string }): ReactElement {
         <Pad>
           <Sheet date={date} footer={<DayOffsetFooter date={date} />} />
         </Pad>
-        <CaptionArea>
-          <DiaryLineButton date={date} />
-        </CaptionArea>
       </PadScrollView>
+      <CaptionArea>
+        <DiaryLineButton date={date} />
+      </CaptionArea>
       <Toolbar>
         <ToolbarButton icon="back" label="戻る" onPress={closeScreen} />
         <ToolbarButton icon="return" label="きょうに戻る" onPress={returnToToday} />

@@ -18,7 +18,7 @@ export function AlbumSlot({ card, entry }: { card: Card; entry: AlbumEntry | und
       <View
         accessible
         role="img"
-        aria-label="まだ開いていない札"
+        aria-label="まだめくっていない札"
         style={[styles.blank, { width, height: width / CARD_ASPECT_RATIO }]}
       >
         <View style={styles.blankInset}>

@@ -1,8 +1,9 @@
 import { router, useIsFocused } from "expo-router";
-import { useCallback, useEffect, useState, type ReactElement } from "react";
+import { useCallback, useEffect, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useServices } from "@/services/ServicesContext";
 import { useToday } from "@/services/TodayContext";
+import { useSettings } from "@/settings/hooks/useSettings";
 import { useAmbientLoop } from "@/settings/hooks/useSound";
 import { SeaScreen } from "@/sheet/components/SeaScreen";
 import { CARD_DRAWS } from "@/storage/records";
@@ -11,6 +12,7 @@ import { isUnreadable, useCachedRecord } from "@/storage/useRecord";
 import { useSaveAction } from "@/storage/useSaveAction";
 import { ErrorBanner } from "@/ui/ErrorBanner";
 import { NavigationAction, NavigationBar } from "@/ui/NavigationBar";
+import { NoticeScreen } from "@/ui/NoticeScreen";
 import { useBottomPadding } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { colors, SCREEN_PADDING } from "@/ui/theme";
@@ -18,24 +20,24 @@ import { offerCards, pickCard } from "../cardActions";
 import { useCardWidths } from "../cardLayout";
 import { CardDisclaimer } from "./CardCaption";
 import { CardFace } from "./CardFace";
+import { UNREADABLE_DRAW_MESSAGE } from "./CardSlot";
 import { CardTable } from "./CardTable";
 
-export function CardDrawScreen(): ReactElement {
+function DailyDraw({ date }: { date: string }): ReactElement {
   const { clock, random } = useServices();
   const store = useStore();
-  // Fixed when the screen opens, so that midnight does not replace the cards on the table.
-  const [date] = useState(useToday());
+
   const draw = useCachedRecord(CARD_DRAWS.locate(date));
   const { run, hasFailed } = useSaveAction();
   const { rowCardWidth } = useCardWidths();
   const bottomPadding = useBottomPadding();
   useAmbientLoop(useIsFocused());
 
-  const offer = useCallback(
+  const storeOffer = useCallback(
     () => void run(() => offerCards(store, date, random)),
     [run, store, date, random],
   );
-  useEffect(offer, [offer]);
+  useEffect(storeOffer, [storeOffer]);
 
   return (
     <SeaScreen period="night">
@@ -60,8 +62,12 @@ export function CardDrawScreen(): ReactElement {
         </Text>
         {hasFailed && (
           <ErrorBanner
-            message={isUnreadable(draw) ? "札を読み込めませんでした" : undefined}
-            action={draw.value ? undefined : { label: "再試行", onPress: offer }}
+            message={isUnreadable(draw) ? UNREADABLE_DRAW_MESSAGE : undefined}
+            action={
+              draw.status === "absent" || draw.status === "failed"
+                ? { label: "再試行", onPress: storeOffer }
+                : undefined
+            }
           />
         )}
         {draw.value ? (
@@ -77,6 +83,18 @@ export function CardDrawScreen(): ReactElement {
         <CardDisclaimer color={colors.textOnDarkSecondary} />
       </ScrollView>
     </SeaScreen>
+  );
+}
+
+export function CardDrawScreen(): ReactElement {
+  const today = useToday();
+  return useSettings().showCard ? (
+    <DailyDraw key={today} date={today} />
+  ) : (
+    <NoticeScreen
+      title="海の札はかくしてあります"
+      message={"設定の「海の札を表示」で、\nまためくれるようになります。"}
+    />
   );
 }
 

@@ -3,24 +3,27 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { getCard } from "@/content/cards";
 import { CARD_DRAWS } from "@/storage/records";
-import { useRecord } from "@/storage/useRecord";
+import { isUnreadable, useRecord } from "@/storage/useRecord";
 import { Text } from "@/ui/Text";
 import { colors } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { CardFace } from "./CardFace";
 
+export const UNREADABLE_DRAW_MESSAGE = "札を読み込めませんでした";
+
 const TITLE = "きょうの海の札";
-const INVITATION = "一枚えらんで、めくる";
+const PROMPT_TEXT = "一枚えらんで、めくる";
 const THUMBNAIL_WIDTH = 29;
 const FAN_ROTATIONS = ["-6deg", "0deg", "6deg"];
 
 /** The foot of today's sheet: three face-down cards, or the card that was drawn. */
 export function CardSlot({ date }: { date: string }): ReactElement {
-  const cardId = useRecord(CARD_DRAWS.locate(date)).value?.cardId;
-  const card = cardId ? getCard(cardId) : null;
+  const draw = useRecord(CARD_DRAWS.locate(date));
+  const card = draw.value?.cardId ? getCard(draw.value.cardId) : null;
+  const prompt = isUnreadable(draw) ? UNREADABLE_DRAW_MESSAGE : PROMPT_TEXT;
   return (
     <Touchable
-      label={card ? `${TITLE}、${card.reading}、${card.phrase}` : `${TITLE}、${INVITATION}`}
+      label={card ? `${TITLE}、${card.reading}、${card.phrase}` : `${TITLE}、${prompt}`}
       onPress={() => router.navigate("/cards")}
       style={styles.slot}
     >
@@ -29,7 +32,7 @@ export function CardSlot({ date }: { date: string }): ReactElement {
           {card ? `${TITLE}　${card.title}` : TITLE}
         </Text>
         <Text variant="caption" color={colors.textSecondary} maxScale={1.6}>
-          {card?.phrase ?? INVITATION}
+          {card?.phrase ?? prompt}
         </Text>
       </View>
       {(card ? ["4deg"] : FAN_ROTATIONS).map((rotate) => (

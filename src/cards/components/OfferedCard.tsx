@@ -39,18 +39,18 @@ export function OfferedCard({
 
   const cardStyle = useAnimatedStyle(() => {
     const progress = flipProgress.get();
-    const opening = isPicked ? (isReducedMotion ? 1 : progress) : 0;
+    const openProgress = isPicked ? (isReducedMotion ? 1 : progress) : 0;
     const fadeIn = isReducedMotion ? progress : 1;
     // The card turns edge-on and back, and its face is uncovered at the midpoint.
-    const turnDeg = opening < 0.5 ? opening * 180 : opening * 180 - 180;
+    const turnDeg = openProgress < 0.5 ? openProgress * 180 : openProgress * 180 - 180;
     return {
       opacity: isPicked ? fadeIn : Math.max(1 - progress * 2.5, 0),
       transform: [
         { perspective: 1200 },
-        { translateX: side * (rowCardWidth + CARD_GAP - 4) * (1 - opening) },
-        { translateY: Math.abs(side) * FAN.drop * (1 - opening) },
-        { scale: interpolate(opening, [0, 1], [(rowCardWidth - 6) / openCardWidth, 1]) },
-        { rotateZ: `${side * FAN.rotationDeg * (1 - opening)}deg` },
+        { translateX: side * (rowCardWidth + CARD_GAP - 4) * (1 - openProgress) },
+        { translateY: Math.abs(side) * FAN.drop * (1 - openProgress) },
+        { scale: interpolate(openProgress, [0, 1], [(rowCardWidth - 6) / openCardWidth, 1]) },
+        { rotateZ: `${side * FAN.rotationDeg * (1 - openProgress)}deg` },
         { rotateY: `${turnDeg}deg` },
       ],
     };

@@ -43,7 +43,7 @@ function DiaryEditor({ date }: { date: string }): ReactElement {
       {hasFailed && (
         <ErrorBanner
           message={UNREADABLE_LINE_MESSAGE}
-          action={{ label: "再試行", onPress: retry }}
+          action={line.status === "invalid" ? undefined : { label: "再試行", onPress: retry }}
           style={styles.status}
         />
       )}

@@ -40,6 +40,6 @@ export function DiaryLineButton({ date }: { date: string }): ReactElement {
 
 const styles = StyleSheet.create({
   button: { justifyContent: "flex-end" },
-  row: { flexDirection: "row", alignItems: "center", gap: 8, paddingTop: 8, paddingBottom: 5 },
+  row: { flexDirection: "row", alignItems: "center", gap: 8, paddingTop: 4, paddingBottom: 5 },
   text: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { getYearAgoDate } from "@/calendar";
 import { useToday } from "@/services/TodayContext";
-import { CaptionRow } from "@/sheet/components/CaptionArea";
+import { CaptionRow } from "@/sheet/components/CaptionRow";
 import { useSeaPalette } from "@/sheet/seaPalette";
 import { DIARY_LINES } from "@/storage/records";
 import { useRecord } from "@/storage/useRecord";

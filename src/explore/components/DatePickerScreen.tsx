@@ -1,19 +1,16 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { parseDate, type DateParts } from "@/calendar";
 import { useToday } from "@/services/TodayContext";
 import { dateSchema } from "@/storage/records";
 import { Button } from "@/ui/Button";
 import { FormSheet } from "@/ui/FormSheet";
 import { InvalidDateScreen } from "@/ui/NoticeScreen";
-import { OptionPicker } from "@/ui/OptionPicker";
+import { HAS_WHEELS, OptionPicker } from "@/ui/OptionPicker";
 import { useRouteParameter } from "@/ui/useRouteParameter";
 import { changeDateParts, listDayOptions, listYearOptions, MONTH_OPTIONS } from "../dateOptions";
 import { DatePreview } from "./DatePreview";
-
-/** Three wheels fit side by side on iOS. Android's fields need more width, so the year has its own row. */
-const HAS_WHEELS = Platform.OS === "ios";
 
 function DatePicker({ initialDate }: { initialDate: string }): ReactElement {
   const [date, setDate] = useState(initialDate);

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from "react";
+import { CaptionArea } from "@/sheet/components/CaptionArea";
 import { DayOffsetFooter } from "@/sheet/components/DayOffsetFooter";
 import { Pad } from "@/sheet/components/Pad";
 import { PadScrollView } from "@/sheet/components/PadScrollView";
-import { PinnedAction } from "@/sheet/components/PinnedAction";
+
 import { SeaScreen } from "@/sheet/components/SeaScreen";
 import { Sheet } from "@/sheet/components/Sheet";
 import { Toolbar, ToolbarButton } from "@/sheet/components/Toolbar";
@@ -21,7 +22,7 @@ function DaySheet({ initialDate }: { initialDate: string }): ReactElement {
           <Sheet date={date} onDateChange={setDate} footer={<DayOffsetFooter date={date} />} />
         </Pad>
       </PadScrollView>
-      <PinnedAction icon="return" label="きょうに戻る" onPress={returnToToday} />
+      <CaptionArea action={{ icon: "return", label: "きょうに戻る", onPress: returnToToday }} />
       <Toolbar>
         <ToolbarButton icon="back" label="戻る" onPress={closeScreen} />
         <ToolbarButton icon="calendar" label="ほかの日" onPress={() => openDatePicker(date)} />

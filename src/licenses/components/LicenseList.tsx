@@ -20,7 +20,7 @@ function LicenseRow({
   return (
     <Touchable
       label={`${name}、${caption}`}
-      onPress={() => router.push({ pathname: "/licenses", params: { name } })}
+      onPress={() => router.navigate({ pathname: "/license", params: { name } })}
       style={[styles.row, isFirst && styles.firstRow]}
     >
       <View style={styles.rowText}>

@@ -66,7 +66,7 @@ export function useMoonScrub({ date, phaseAngle, size, onDateChange }: MoonScrub
 
   const radius = size / 2;
   const isEnabled = onDateChange !== undefined;
-  const turn = Gesture.Pan()
+  const panGesture = Gesture.Pan()
     .withTestId("moon-scrub")
     .enabled(isEnabled)
     .minDistance(1)
@@ -88,8 +88,8 @@ export function useMoonScrub({ date, phaseAngle, size, onDateChange }: MoonScrub
     .onFinalize(() => scrub.set(null));
 
   // One of the two claims the touch at once, moving or still, before the tear, the sky or the scroll view can.
-  const hold = Gesture.LongPress().enabled(isEnabled).minDuration(HOLD_DURATION_MS);
-  const gesture = Gesture.Simultaneous(turn, hold);
+  const longPressGesture = Gesture.LongPress().enabled(isEnabled).minDuration(HOLD_DURATION_MS);
+  const gesture = Gesture.Simultaneous(panGesture, longPressGesture);
 
   return { gesture, phaseDeg, surfaceRotationDeg, stepByDays: (dayCount) => showDay(dayIndex + dayCount) };
 }

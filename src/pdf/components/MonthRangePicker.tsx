@@ -1,13 +1,10 @@
 import type { ReactElement } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { formatYearMonth } from "@/ui/japaneseFormat";
-import { OptionPicker } from "@/ui/OptionPicker";
+import { HAS_WHEELS, OptionPicker } from "@/ui/OptionPicker";
 import { Text } from "@/ui/Text";
 import { colors } from "@/ui/theme";
 import type { MonthRange } from "../monthRange";
-
-/** Two wheels fit side by side on iOS. Android's fields need more width, so each has its own row. */
-const HAS_WHEELS = Platform.OS === "ios";
 
 const FIELDS = [
   { name: "start", label: "はじめの月" },

@@ -4,7 +4,7 @@ import { Gradient } from "@/ui/Gradient";
 import { Text } from "@/ui/Text";
 import { colors, shadows } from "@/ui/theme";
 import { SHEET_CAPTIONS } from "../sheetContent";
-import { PAD_MARGIN, PAD_SHADOW_HEIGHT } from "../sheetLayout";
+import { PAD_BOTTOM_MARGIN, PAD_MARGIN } from "../sheetLayout";
 import { TornEdge } from "./TornEdge";
 
 const BINDING_STOPS = [
@@ -39,7 +39,7 @@ export function Pad({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pad: { flexGrow: 1, marginHorizontal: PAD_MARGIN, marginTop: 6, marginBottom: 6 + PAD_SHADOW_HEIGHT },
+  pad: { flexGrow: 1, marginHorizontal: PAD_MARGIN, marginTop: 6, marginBottom: PAD_BOTTOM_MARGIN },
   binding: { zIndex: 1, marginHorizontal: -4, boxShadow: "0 2px 4px rgba(6, 16, 32, 0.3)", borderRadius: 4 },
   bindingFace: {
     height: 27,

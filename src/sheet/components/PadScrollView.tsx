@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Gradient } from "@/ui/Gradient";
 import { colors } from "@/ui/theme";
-import { useScrollEnd } from "../hooks/useScrollEnd";
+import { useScrollRemainder } from "../hooks/useScrollRemainder";
+import { PAD_BOTTOM_MARGIN } from "../sheetLayout";
 
 const EDGE_SHADOW_STOPS = [
   [0, colors.night, 0],
@@ -10,20 +11,24 @@ const EDGE_SHADOW_STOPS = [
 ] as const;
 
 interface PadScrollViewProps {
-  /** Called when the end of the content comes into view or leaves it. */
-  onEndVisibilityChange?: (isEndVisible: boolean) => void;
+  /** Called with the height of the content below the viewport. */
+  onRemainderChange?: (remainder: number) => void;
   children: ReactNode;
 }
 
 /** Stretches a pad to the screen. When a short screen or large text makes it scroll, a shadow marks the cut. */
-export function PadScrollView({ onEndVisibilityChange, children }: PadScrollViewProps): ReactElement {
-  const { isAtEnd, scrollProps } = useScrollEnd(onEndVisibilityChange);
+export function PadScrollView({ onRemainderChange, children }: PadScrollViewProps): ReactElement {
+  const [isPadCut, setIsPadCut] = useState(false);
+  const scrollProps = useScrollRemainder((remainder) => {
+    setIsPadCut(remainder > PAD_BOTTOM_MARGIN);
+    onRemainderChange?.(remainder);
+  });
   return (
     <View style={styles.viewport}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content} {...scrollProps}>
         {children}
       </ScrollView>
-      {!isAtEnd && <Gradient stops={EDGE_SHADOW_STOPS} style={styles.edgeShadow} />}
+      {isPadCut && <Gradient stops={EDGE_SHADOW_STOPS} style={styles.edgeShadow} />}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/ui/Text";
 import { colors } from "@/ui/theme";
 import { buildSheetContent } from "../sheetContent";
-import { SHEET_PADDING } from "../sheetLayout";
+import { SHEET_PADDING, useSheetScales } from "../sheetLayout";
 import { SheetDate } from "./SheetDate";
 import { SheetFacts } from "./SheetFacts";
 import { SheetHeader } from "./SheetHeader";
@@ -21,10 +21,11 @@ interface SheetProps {
 /** One day's paper: today, the untorn day, a day from the archive or any other date. */
 export function Sheet({ date, onDateChange, footer }: SheetProps): ReactElement {
   const content = buildSheetContent(date);
+  const { isCompact } = useSheetScales();
   return (
     <View style={styles.sheet}>
       <TornEdge side="sheet" />
-      <View style={styles.paper}>
+      <View style={[styles.paper, isCompact && styles.compactPaper]}>
         <SheetHeader content={content} />
         <View style={styles.hero}>
           <SheetDate content={content} />
@@ -32,7 +33,11 @@ export function Sheet({ date, onDateChange, footer }: SheetProps): ReactElement 
         </View>
         <SheetFacts content={content} />
         <SheetSeason content={content} />
-        {content.note && <Text style={styles.note}>{content.note}</Text>}
+        {content.note && (
+          <Text lineHeightRatio={isCompact ? 1.5 : undefined} style={styles.note}>
+            {content.note}
+          </Text>
+        )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </View>
@@ -50,7 +55,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SHEET_PADDING,
     backgroundColor: colors.paper,
   },
+  compactPaper: { paddingTop: 0, paddingBottom: 0 },
   hero: { flexDirection: "row" },
-  note: { marginTop: -3, marginBottom: 8 },
+  note: { marginTop: -3, marginBottom: 7 },
   footer: { minHeight: 58, justifyContent: "center", borderTopWidth: 1, borderTopColor: colors.separator },
 });

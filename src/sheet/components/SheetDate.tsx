@@ -6,7 +6,7 @@ import { Text } from "@/ui/Text";
 import { colors, dayColors } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import type { SheetContent } from "../sheetContent";
-import { useSheetScale } from "../sheetLayout";
+import { useSheetScales } from "../sheetLayout";
 
 const NUMERAL_SIZE = 144;
 /** The font's own line height; a smaller one clips large glyphs on a phone. */
@@ -17,7 +17,7 @@ const DIGIT_CENTER_RATIO = 0.79;
 /** The large day numeral, which opens the date picker. */
 export function SheetDate({ content }: { content: SheetContent }): ReactElement {
   const { date, day, eraLabel, weekdayLabel, holidayName, colorRole } = content;
-  const fontSize = NUMERAL_SIZE * useSheetScale();
+  const fontSize = NUMERAL_SIZE * useSheetScales().graphicScale;
   return (
     <Touchable
       label={[formatFullDate(date), weekdayLabel, holidayName, eraLabel].filter(Boolean).join("、")}

@@ -6,7 +6,7 @@ import { useIsLargeText } from "@/ui/FontScaleContext";
 import { Text } from "@/ui/Text";
 import { colors } from "@/ui/theme";
 import { SHEET_CAPTIONS, type SheetContent } from "../sheetContent";
-import { useSheetScale } from "../sheetLayout";
+import { useSheetScales } from "../sheetLayout";
 
 const VALUE_SIZE = 21;
 const LONGEST_FULL_SIZE_VALUE = 6;
@@ -32,7 +32,7 @@ function Fact({
   ...buttonProps
 }: FactProps): ReactElement {
   const isStacked = useIsLargeText();
-  const fullSize = VALUE_SIZE * Math.min(useSheetScale(), 1.08);
+  const fullSize = VALUE_SIZE * Math.min(useSheetScales().widthScale, 1.08);
   const size = isStacked ? VALUE_SIZE : fullSize * Math.min(1, LONGEST_FULL_SIZE_VALUE / value.length);
   return (
     <TermButton {...buttonProps} style={isStacked ? styles.stackedFact : [styles.fact, columnStyle]}>
@@ -55,8 +55,10 @@ function Fact({
 /** The lunisolar date, the tide and the solar term. */
 export function SheetFacts({ content }: { content: SheetContent }): ReactElement {
   const { date, lunisolarLabel, lunarMonth, tide, solarTerm, isSolarTermStart } = content;
+  const isStacked = useIsLargeText();
+  const { isCompact } = useSheetScales();
   return (
-    <View style={[styles.facts, !useIsLargeText() && styles.row]}>
+    <View style={[styles.facts, !isStacked && styles.row, isCompact && styles.compact]}>
       <Fact
         term={lunarMonth}
         date={date}
@@ -96,6 +98,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.separator,
   },
+  compact: { paddingVertical: 3 },
   row: { flexDirection: "row" },
   fact: { alignItems: "center" },
   stackedFact: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },

@@ -6,7 +6,7 @@ import { formatFullDate } from "@/ui/japaneseFormat";
 import { Text } from "@/ui/Text";
 import { colors } from "@/ui/theme";
 import type { SheetContent } from "../sheetContent";
-import { useSheetScale } from "../sheetLayout";
+import { useSheetScales } from "../sheetLayout";
 
 const DIAL_SIZE = 128;
 /** Holds the longest name with its age on one line. */
@@ -19,14 +19,14 @@ interface SheetMoonProps {
 
 export function SheetMoon({ content, onDateChange }: SheetMoonProps): ReactElement {
   const { date, phaseAngle, moonName, moonAgeLabel } = content;
-  const dialSize = Math.round(DIAL_SIZE * useSheetScale());
+  const { widthScale, graphicScale } = useSheetScales();
   return (
     // The width is fixed, so that the dial does not move under the finger when the name changes.
-    <View style={[styles.column, { width: Math.max(dialSize, MIN_COLUMN_WIDTH) }]}>
+    <View style={[styles.column, { width: Math.max(DIAL_SIZE * widthScale, MIN_COLUMN_WIDTH) }]}>
       <MoonDial
         date={date}
         phaseAngle={phaseAngle}
-        size={dialSize}
+        size={Math.round(DIAL_SIZE * graphicScale)}
         onDateChange={onDateChange}
         valueText={`${formatFullDate(date)}、${moonName.reading}`}
       />

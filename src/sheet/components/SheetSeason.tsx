@@ -6,41 +6,43 @@ import { useFontScale } from "@/ui/FontScaleContext";
 import { Picture } from "@/ui/Picture";
 import { colors } from "@/ui/theme";
 import type { SheetContent } from "../sheetContent";
-import { useSheetScale } from "../sheetLayout";
+import { useSheetScales } from "../sheetLayout";
 import { VerticalText } from "./VerticalText";
 
 /** The print takes the sheet's spare height within these limits, beyond which cropping would cut its subject. */
-const PRINT_HEIGHT = { min: 152, max: 222 };
+const PRINT_HEIGHT = { min: 136, max: 222 };
 /** A reading with more kana is set solid, so that the longest (14) fits beside the print. */
-const LONG_READING = { minLength: 11, overlap: 3 };
+const LONG_READING = { minLength: 11, compactMinLength: 9, overlap: 3 };
 
 /** The micro-season: its print, and its name and reading in vertical text. */
 export function SheetSeason({ content }: { content: SheetContent }): ReactElement {
   const { date, microSeason, microSeasonPosition } = content;
   const picture = getPrintPicture(microSeason.id);
-  const scale = useSheetScale();
+  const { widthScale, graphicScale, isCompact } = useSheetScales();
   const fontScale = useFontScale(1.2);
-  const kanjiSize = (microSeason.kanji.length > 3 ? 24 : 30) * Math.min(Math.max(scale, 0.85), 1.12);
+  const isSetSolid =
+    microSeason.reading.length >= (isCompact ? LONG_READING.compactMinLength : LONG_READING.minLength);
+  const kanjiSize = (microSeason.kanji.length > 3 ? 23 : 28) * Math.min(Math.max(graphicScale, 0.85), 1.12);
   return (
     <TermButton
       term={microSeason}
       date={date}
       label={`七十二候、${microSeason.reading}、${picture.description}`}
       pressedOpacity={0.88}
-      style={styles.row}
+      style={[styles.row, isCompact && styles.compact]}
     >
       <View style={styles.printColumn}>
         <View
           style={[
             styles.printFrame,
-            { minHeight: PRINT_HEIGHT.min * scale, maxHeight: PRINT_HEIGHT.max * scale },
+            { minHeight: PRINT_HEIGHT.min * graphicScale, maxHeight: PRINT_HEIGHT.max * widthScale },
           ]}
         >
           <Picture picture={picture} isDecorative style={StyleSheet.absoluteFill} />
         </View>
       </View>
       <View style={styles.nameColumn}>
-        <View style={[styles.name, { maxHeight: PRINT_HEIGHT.max * Math.max(scale, fontScale) }]}>
+        <View style={[styles.name, { maxHeight: PRINT_HEIGHT.max * Math.max(widthScale, fontScale) }]}>
           <View style={styles.kanji}>
             <VerticalText text={microSeason.kanji} variant="title" size={kanjiSize} maxScale={1.1} />
             <View style={styles.seal}>
@@ -58,7 +60,7 @@ export function SheetSeason({ content }: { content: SheetContent }): ReactElemen
             variant="caption"
             color={colors.textSecondary}
             maxScale={1.3}
-            overlap={microSeason.reading.length >= LONG_READING.minLength ? LONG_READING.overlap : 0}
+            overlap={isSetSolid ? LONG_READING.overlap : 0}
           />
         </View>
       </View>
@@ -68,6 +70,7 @@ export function SheetSeason({ content }: { content: SheetContent }): ReactElemen
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: "row", paddingVertical: 12 },
+  compact: { paddingVertical: 8 },
   printColumn: { flex: 1, justifyContent: "center" },
   printFrame: { flexGrow: 1, borderWidth: 1, borderColor: colors.text, backgroundColor: colors.background },
   nameColumn: { minWidth: 48, marginLeft: 12, justifyContent: "center" },

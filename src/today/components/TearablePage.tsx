@@ -31,7 +31,10 @@ export function TearablePage({
         (isCovered || phase === "detaching") && styles.inert,
       ]}
     >
-      <GestureDetector gesture={gesture} touchAction={isSwipeEnabled ? "pan-up" : "pan-y"}>
+      <GestureDetector
+        gesture={gesture}
+        touchAction={isSwipeEnabled && phase === "waiting" ? "pan-up" : "pan-y"}
+      >
         <Animated.View style={[styles.paper, detachStyle]}>
           <FoldedPaper lift={lift} isFoldable={phase !== "flat"}>
             {phase === "detaching" && <View style={styles.shadow} />}

@@ -27,7 +27,8 @@ export function TodayPages({
   const { showCard } = useSettings();
   const { coveringDate, isDetaching, tear, finishDetaching } = tearOff;
   const pageDates = coveringDate === null ? [today] : [today, coveringDate];
-  const coveringPhase = isDetaching ? "detaching" : "waiting";
+  const restingPhase = scrubbedDate === null ? "waiting" : "flat";
+  const coveringPhase = isDetaching ? "detaching" : restingPhase;
 
   function renderSheet(pageDate: string, isOnTop: boolean): ReactNode {
     const isBrowsing = isOnTop && scrubbedDate !== null;

@@ -3,7 +3,7 @@ import { addDays, formatJapanTime, MAX_DATE } from "@/calendar";
 import { Moon } from "@/moon/components/Moon";
 import { useToday } from "@/services/TodayContext";
 import { useClockValue } from "@/services/useClockValue";
-import { CaptionRow } from "@/sheet/components/CaptionArea";
+import { CaptionRow } from "@/sheet/components/CaptionRow";
 import { useSeaPalette } from "@/sheet/seaPalette";
 import { buildSheetContent } from "@/sheet/sheetContent";
 import { Text } from "@/ui/Text";

@@ -35,6 +35,6 @@ export function UsageHint(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  hint: { flexDirection: "row", alignItems: "center", marginBottom: -4 },
+  hint: { flexDirection: "row", alignItems: "center", marginVertical: -2 },
   text: { flex: 1 },
 });

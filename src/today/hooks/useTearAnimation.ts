@@ -25,7 +25,7 @@ const DETACH_DURATION_MS = 720;
 const CROSS_FADE_DURATION_MS = 300;
 
 export interface TearOptions {
-  /** `flat` is today's sheet, `waiting` an untorn one, and `detaching` one whose tear has been stored. */
+  /** `flat` cannot be torn, `waiting` can, and `detaching` is leaving after its tear has been stored. */
   phase: "flat" | "waiting" | "detaching";
   isSwipeEnabled: boolean;
   /** Stores the tear and resolves to whether that succeeded. */
@@ -57,9 +57,11 @@ export function useTearAnimation({ phase, isSwipeEnabled, onTear, onDetached }: 
   });
 
   useEffect(() => {
-    if (phase === "detaching") startDetaching();
-    else lift.set(phase === "waiting" ? withSpring(RESTING_LIFT, SETTLE_SPRING) : 0);
-  }, [phase, lift]);
+    if (phase === "detaching") return startDetaching();
+    // A page that was leaving stays when the clock goes back to its date.
+    detachProgress.set(0);
+    lift.set(phase === "waiting" ? withSpring(RESTING_LIFT, SETTLE_SPRING) : 0);
+  }, [phase, lift, detachProgress]);
 
   const requestTear = async (): Promise<void> => {
     if (!(await onTear())) lift.set(withSpring(RESTING_LIFT, SETTLE_SPRING));
@@ -79,7 +81,7 @@ export function useTearAnimation({ phase, isSwipeEnabled, onTear, onDetached }: 
       else lift.set(withSpring(RESTING_LIFT, SETTLE_SPRING));
     });
 
-  // The sheet swings about its top left corner as the tear runs across it, and then the wind takes it.
+  // The sheet rotates about its top left corner as the tear runs across it, then leaves the screen and fades.
   const detachStyle = useAnimatedStyle(() => {
     const progress = detachProgress.get();
     const motion = isReducedMotion ? 0 : progress;

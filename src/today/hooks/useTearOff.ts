@@ -27,7 +27,7 @@ export function useTearOff(): TearOff {
   const { run, hasFailed } = useSaveAction();
   const storedCoveringDate = getCoveringDate(useSettings(), today);
   // Keeps the torn sheet on screen after the store has moved on to today.
-  const [torn, setTorn] = useState<{ date: string; isStored: boolean } | null>(null);
+  const [detachingSheet, setDetachingSheet] = useState<{ date: string; isStored: boolean } | null>(null);
   const pendingTear = useRef<Promise<boolean> | null>(null);
 
   const recordToday = useCallback(
@@ -37,9 +37,9 @@ export function useTearOff(): TearOff {
   useFocusEffect(recordToday);
 
   async function storeTear(date: string): Promise<boolean> {
-    setTorn({ date, isStored: false });
+    setDetachingSheet({ date, isStored: false });
     const isStored = await run(() => tearSheet(store, today, clock.now()));
-    setTorn(isStored ? { date, isStored } : null);
+    setDetachingSheet(isStored ? { date, isStored } : null);
     if (isStored) {
       playSound("tear");
       haptics.play("tear");
@@ -61,11 +61,11 @@ export function useTearOff(): TearOff {
   }
 
   return {
-    coveringDate: torn && torn.date < today ? torn.date : storedCoveringDate,
-    isDetaching: torn?.isStored ?? false,
+    coveringDate: detachingSheet && detachingSheet.date < today ? detachingSheet.date : storedCoveringDate,
+    isDetaching: detachingSheet?.isStored ?? false,
     hasFailed,
     tear,
     retry,
-    finishDetaching: () => setTorn(null),
+    finishDetaching: () => setDetachingSheet(null),
   };
 }

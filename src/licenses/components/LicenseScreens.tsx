@@ -8,15 +8,22 @@ import { findLicenseEntry } from "../licenseData";
 import { LicenseDetail } from "./LicenseDetail";
 import { LicenseList } from "./LicenseList";
 
-/** The list of licences, or with a `name` parameter, that entry's text. */
-export function LicensesScreen(): ReactElement {
-  const name = useRouteParameter("name", z.string());
-  const entry = name === undefined ? undefined : findLicenseEntry(name);
-  if (name !== undefined && !entry) return <NotFoundScreen />;
+export function LicenseListScreen(): ReactElement {
   return (
     <Screen>
       <NavigationBar />
-      {entry ? <LicenseDetail entry={entry} /> : <LicenseList />}
+      <LicenseList />
+    </Screen>
+  );
+}
+
+export function LicenseDetailScreen(): ReactElement {
+  const entry = useRouteParameter("name", z.string().transform(findLicenseEntry));
+  if (!entry) return <NotFoundScreen />;
+  return (
+    <Screen>
+      <NavigationBar />
+      <LicenseDetail entry={entry} />
     </Screen>
   );
 }
