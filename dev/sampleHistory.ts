@@ -1,6 +1,14 @@
 import { addDays, getJapanMidnightMs } from "@/calendar";
 import { CARD_COUNT } from "@/content/cards";
-import { CARD_DRAWS, DEFAULT_SETTINGS, DIARY_LINES, SETTINGS, SHEETS } from "@/storage/records";
+import {
+  ALBUM_TOTALS,
+  CARD_DRAWS,
+  DEFAULT_SETTINGS,
+  DIARY_LINES,
+  SETTINGS,
+  SHEETS,
+  type AlbumEntry,
+} from "@/storage/records";
 import { serializeRecord } from "@/storage/serialization";
 
 const SAMPLE_LINES = [
@@ -27,6 +35,7 @@ export function createSampleHistory({
   hasGaps = false,
 }: SampleHistoryOptions): Record<string, string> {
   const firstTornDate = addDays(lastDate, 1 - dayCount);
+  const albumEntries = new Map<number, AlbumEntry>();
   const items = {
     [SETTINGS.key]: serializeRecord({ ...DEFAULT_SETTINGS, firstTornDate, lastTornDate: lastDate }),
   };
@@ -47,6 +56,9 @@ export function createSampleHistory({
       cardId: offeredIds[0],
       pickedAt: instant,
     });
+    const entry = albumEntries.get(offeredIds[0]) ?? { drawCount: 0, lastDate: date };
+    if (age > 0) albumEntries.set(offeredIds[0], { ...entry, drawCount: entry.drawCount + 1 });
   }
+  items[ALBUM_TOTALS.key] = serializeRecord({ entries: [...albumEntries], uncountedDate: lastDate });
   return items;
 }

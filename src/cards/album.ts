@@ -1,25 +1,42 @@
 import type { KeyValueStorage } from "@/services/types";
-import { CARD_DRAWS } from "@/storage/records";
+import { ALBUM_TOTALS, CARD_DRAWS, type AlbumEntry, type AlbumTotals } from "@/storage/records";
 import { listRecordDates, readRecords } from "@/storage/serialization";
-
-export interface AlbumEntry {
-  drawCount: number;
-  lastDate: string;
-}
 
 /** The opened cards, by card id. */
 export type Album = ReadonlyMap<number, AlbumEntry>;
 
-export async function loadAlbum(storage: KeyValueStorage): Promise<Album> {
-  const dates = await listRecordDates(storage, CARD_DRAWS);
-  const draws = await readRecords(storage, dates.map(CARD_DRAWS.locate));
-  const album = new Map<number, AlbumEntry>();
-  draws.forEach(({ value: draw }, index) => {
-    if (!draw?.cardId) return;
+/** Adds the draws that `totals` leaves out, or every draw without it, apart from that of `excludedDate`. */
+async function countDraws(
+  storage: KeyValueStorage,
+  totals?: AlbumTotals,
+  excludedDate?: string,
+): Promise<Album> {
+  const uncountedDates = totals ? [totals.uncountedDate] : await listRecordDates(storage, CARD_DRAWS);
+  const locators = uncountedDates.filter((date) => date !== excludedDate).map(CARD_DRAWS.locate);
+
+  const album = new Map(totals?.entries);
+  for (const { value: draw } of await readRecords(storage, locators)) {
+    if (!draw?.cardId) continue;
+    const { drawCount, lastDate } = album.get(draw.cardId) ?? { drawCount: 0, lastDate: draw.date };
     album.set(draw.cardId, {
-      drawCount: (album.get(draw.cardId)?.drawCount ?? 0) + 1,
-      lastDate: dates[index],
+      drawCount: drawCount + 1,
+      lastDate: draw.date > lastDate ? draw.date : lastDate,
     });
-  });
+  }
   return album;
+}
+
+/** Reads two keys, however long the history is. */
+export async function loadAlbum(storage: KeyValueStorage): Promise<Album> {
+  const [{ value: totals }] = await readRecords(storage, [ALBUM_TOTALS]);
+  return countDraws(storage, totals);
+}
+
+/** Returns the totals to store before a card is picked on `date`. */
+export async function computeAlbumTotals(storage: KeyValueStorage, date: string): Promise<AlbumTotals> {
+  const [{ value: totals }] = await readRecords(storage, [ALBUM_TOTALS]);
+  // After the clock has gone backwards, the stored totals may include `date`, and are counted again.
+  const isBeforeDate = totals?.entries.every(([, { lastDate }]) => lastDate < date);
+  const album = await countDraws(storage, isBeforeDate ? totals : undefined, date);
+  return { entries: [...album], uncountedDate: date };
 }

@@ -1,6 +1,7 @@
 import { CARDS } from "@/content/cards";
-import { CARD_DRAWS } from "@/storage/records";
+import { ALBUM_TOTALS, CARD_DRAWS } from "@/storage/records";
 import { readForUpdate, runTransaction, type Store } from "@/storage/store";
+import { computeAlbumTotals } from "./album";
 
 const OFFER_SIZE = 3;
 
@@ -36,6 +37,9 @@ export function pickCard(store: Store, date: string, cardId: number, nowMs: numb
       throw new RangeError(`cardId must be one of the cards offered on ${date}, received ${cardId}`);
     }
     if (draw.cardId !== null) return;
+
+    // The totals leave this date out, so the album is right whether or not the pick that follows is stored.
+    await transaction.write(ALBUM_TOTALS, await computeAlbumTotals(store.storage, date));
     await transaction.write(locator, { ...draw, cardId, pickedAt: new Date(nowMs).toISOString() });
   });
 }

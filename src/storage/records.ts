@@ -31,6 +31,15 @@ const cardDrawSchema = z
   .refine(({ offeredIds }) => new Set(offeredIds).size === offeredIds.length)
   .refine(({ offeredIds, cardId }) => cardId === null || offeredIds.includes(cardId));
 
+const albumEntrySchema = z.object({ drawCount: z.int().min(1), lastDate: dateSchema });
+/** Derived from the draws: the totals of all of them except that of `uncountedDate`. */
+const albumTotalsSchema = z.object({
+  entries: z.array(z.tuple([cardIdSchema, albumEntrySchema])),
+  uncountedDate: dateSchema,
+});
+
+export type AlbumEntry = z.infer<typeof albumEntrySchema>;
+export type AlbumTotals = z.infer<typeof albumTotalsSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 export type TornSheet = z.infer<typeof sheetSchema>;
 export type DiaryLine = z.infer<typeof diaryLineSchema>;
@@ -53,6 +62,10 @@ function defineDailyRecordKind<Value>(prefix: string, schema: z.ZodType<Value>):
 }
 
 export const SETTINGS: RecordLocator<Settings> = { key: "settings", schema: settingsSchema };
+export const ALBUM_TOTALS: RecordLocator<AlbumTotals> = {
+  key: "album",
+  schema: albumTotalsSchema,
+};
 export const SHEETS: DailyRecordKind<TornSheet> = defineDailyRecordKind("sheet:", sheetSchema);
 export const DIARY_LINES: DailyRecordKind<DiaryLine> = defineDailyRecordKind("line:", diaryLineSchema);
 export const CARD_DRAWS: DailyRecordKind<CardDraw> = defineDailyRecordKind("draw:", cardDrawSchema);

@@ -88,6 +88,20 @@ describe("loadAlbum", () => {
     });
   });
 
+  it("reads two keys after ten years of draws", async () => {
+    const storage = createStorage(createDailyUseItems("2027-01-16", 3653), createDrawItem(DATE, null));
+    await pickCard(createStore(storage), DATE, 1, NOW_MS);
+    storage.failReads((key) => key !== "album" && key !== DRAW_KEY);
+
+    expect((await loadAlbum(storage)).get(1)).toEqual({ drawCount: 3654, lastDate: DATE });
+  });
+
+  it("counts the draws again when the totals are invalid", async () => {
+    const album = await loadAlbum(createStorage(createDrawItem(DATE, 1), { album: "{" }));
+
+    expect(album.get(1)).toEqual({ drawCount: 1, lastDate: DATE });
+  });
+
   it("ignores an offer without a pick", async () => {
     expect((await loadAlbum(createStorage(createDrawItem(DATE, null)))).size).toBe(0);
   });

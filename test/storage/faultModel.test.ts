@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { addDays } from "@/calendar";
+import { loadAlbum } from "@/cards/album";
 import { offerCards, pickCard } from "@/cards/cardActions";
 import { CITY_IDS } from "@/content/cities";
 import { saveDiaryLine } from "@/diary/diaryActions";
@@ -118,6 +119,19 @@ class Simulation {
     expect(dates.filter((date) => !storage.items.has(`sheet:${date}`))).toEqual([]);
   }
 
+  async expectAlbumToMatchDraws(): Promise<void> {
+    const expectedAlbum = new Map();
+    for (const key of this.storage.listKeys("draw:").sort()) {
+      const { cardId, date } = this.storage.getRecord(key)!;
+      if (cardId)
+        expectedAlbum.set(cardId, {
+          drawCount: (expectedAlbum.get(cardId)?.drawCount ?? 0) + 1,
+          lastDate: date,
+        });
+    }
+    expect(await loadAlbum(this.storage)).toEqual(expectedAlbum);
+  }
+
   private recordShownDraw(key: string): CardDraw {
     const draw = this.store.records[key]?.value as CardDraw;
     const earlierDraw = this.draws.get(key);
@@ -189,6 +203,7 @@ it("loses or changes no acknowledged record under any sequence of actions and st
         await simulation.runStep(action, fault);
         simulation.expectAcknowledgedDataIntact();
         simulation.expectNoMissingSheet();
+        await simulation.expectAlbumToMatchDraws();
       }
     }),
     { seed: 20270117, numRuns: 300 },

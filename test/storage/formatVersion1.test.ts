@@ -2,7 +2,14 @@
 import { listArchiveMonths, loadArchiveMonth } from "@/archive/archiveQueries";
 import { loadAlbum } from "@/cards/album";
 import { getCard } from "@/content/cards";
-import { CARD_DRAWS, DIARY_LINES, SETTINGS, SHEETS, type RecordLocator } from "@/storage/records";
+import {
+  ALBUM_TOTALS,
+  CARD_DRAWS,
+  DIARY_LINES,
+  SETTINGS,
+  SHEETS,
+  type RecordLocator,
+} from "@/storage/records";
 import { readRecords } from "@/storage/serialization";
 import { createStore } from "@/storage/store";
 import { loadTodayRecords, recordUncoveredSheet } from "@/today/sheetActions";
@@ -11,7 +18,9 @@ import { createStorage } from "../support/storedItems";
 
 function locateRecord(key: string): RecordLocator<unknown> {
   const kind = [SHEETS, DIARY_LINES, CARD_DRAWS].find(({ prefix }) => key.startsWith(prefix));
-  return kind ? kind.locate(key.slice(kind.prefix.length)) : SETTINGS;
+  return kind
+    ? kind.locate(key.slice(kind.prefix.length))
+    : [SETTINGS, ALBUM_TOTALS].find((locator) => locator.key === key)!;
 }
 
 describe("storage format 1", () => {

@@ -2,12 +2,13 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Card } from "@/content/cards";
+import type { AlbumEntry } from "@/storage/records";
 import { Icon } from "@/ui/Icon";
 import { formatFullDate } from "@/ui/japaneseFormat";
 import { Text } from "@/ui/Text";
 import { colors } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import type { AlbumEntry } from "../album";
+
 import { CARD_ASPECT_RATIO, useCardWidths } from "../cardLayout";
 import { CardFace } from "./CardFace";
 
