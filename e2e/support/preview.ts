@@ -156,12 +156,16 @@ export class Preview {
   }
 }
 
+export async function createPreview(page: Page): Promise<Preview> {
+  await page.route("**/blank", (route) => route.fulfill({ contentType: "text/html", body: "" }));
+  return new Preview(page, await page.context().newCDPSession(page));
+}
+
 export const test = baseTest.extend<{ preview: Preview }>({
   preview: async ({ page }, provide) => {
     const errors: Error[] = [];
     page.on("pageerror", (error) => errors.push(error));
-    await page.route("**/blank", (route) => route.fulfill({ contentType: "text/html", body: "" }));
-    await provide(new Preview(page, await page.context().newCDPSession(page)));
+    await provide(await createPreview(page));
     baseTest.expect(errors).toEqual([]);
   },
 });

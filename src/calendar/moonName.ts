@@ -4,6 +4,8 @@ import { getMonthStartDay } from "./lunations";
 import { memoize } from "./memoize";
 import { formatTermId } from "./termId";
 
+const MOON_DAY_IDS = Array.from({ length: 30 }, (_, index) => formatTermId("moon-day", index + 1));
+
 /** The lunar days on which the phases after the new moon fall in `lunation`. */
 const getPhaseLunarDays = memoize((lunation) => {
   const computeLunarDay = (phase: PrincipalPhase): number =>
@@ -22,5 +24,5 @@ export function getMoonNameId(lunation: number, lunarDay: number): string {
   if (lunarDay === phaseLunarDays.firstQuarter) return "moon-first-quarter";
   if (lunarDay === phaseLunarDays.full) return "moon-full";
   if (lunarDay === phaseLunarDays.lastQuarter) return "moon-last-quarter";
-  return formatTermId("moon-day", lunarDay);
+  return MOON_DAY_IDS[lunarDay - 1];
 }

@@ -37,7 +37,7 @@ export function TearablePage({
       >
         <Animated.View style={[styles.paper, detachStyle]}>
           <FoldedPaper lift={lift} isFoldable={phase !== "flat"}>
-            {phase === "detaching" && <View style={styles.shadow} />}
+            {phase === "detaching" && <View testID="detaching-shadow" style={styles.shadow} />}
             {children}
           </FoldedPaper>
         </Animated.View>
