@@ -149,9 +149,9 @@ export class Preview {
     );
   }
 
-  /** Holds the print until the sky shows, without releasing. */
+  /** Holds the tide name until the sky shows, without releasing. */
   async holdSheet() {
-    await this.pressTouch(await this.getCenter(this.getButton(/^七十二候/)));
+    await this.pressTouch(await this.getCenter(this.getButton(/^潮、/)));
     await this.page.getByRole("heading", { name: /のいまの空$/ }).waitFor();
   }
 }

@@ -18,7 +18,13 @@ export function ErrorBanner({ message = SAVE_ERROR_MESSAGE, action, style }: Err
   useAnnouncement(message);
   return (
     <View style={[styles.banner, style]}>
-      <Text role="alert" variant="label" color={colors.accent} maxScale={1.5} style={styles.message}>
+      <Text
+        role="alert"
+        variant={action ? "caption" : "label"}
+        color={colors.accent}
+        maxScale={1.5}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
