@@ -24,8 +24,8 @@ test("moving the finger up during a long press keeps the sky open and does not t
 }) => {
   const items = createItemsTornOn(YESTERDAY);
   await preview.launch({ items });
-  await preview.holdSheet();
-  await preview.moveTouch(Array.from({ length: 25 }, (_, step) => ({ x: 195, y: 440 - step * 10 })));
+  const { x, y } = await preview.holdSheet();
+  await preview.moveTouch(Array.from({ length: 20 }, (_, step) => ({ x, y: y - step * 10 })));
   await preview.waitForTransitions();
   await expect(getSkyTitle(page)).toBeVisible();
   await preview.releaseTouch();

@@ -149,10 +149,12 @@ export class Preview {
     );
   }
 
-  /** Holds the tide name until the sky shows, without releasing. */
-  async holdSheet() {
-    await this.pressTouch(await this.getCenter(this.getButton(/^潮、/)));
+  /** Holds the tide name until the sky shows, without releasing, and returns where the finger is. */
+  async holdSheet(): Promise<Point> {
+    const point = await this.getCenter(this.getButton(/^潮、/));
+    await this.pressTouch(point);
     await this.page.getByRole("heading", { name: /のいまの空$/ }).waitFor();
+    return point;
   }
 }
 
