@@ -3,6 +3,8 @@ import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from "@/ui/theme";
 
 export const CARD_ASPECT_RATIO = 2 / 3;
 export const CARD_GAP = 12;
+/** Reserved under the cards in every state, so that they keep their position. */
+export const CARD_CAPTION_HEIGHT = 126;
 const CARDS_PER_ROW = 3;
 
 /** A single card takes at most `heightRatio` of the screen, and leaves `textHeight` for what surrounds it. */

@@ -21,16 +21,23 @@ export interface SkyState {
   moonPath: HorizontalPosition[];
 }
 
+function isMoonUp({ altitudeDeg }: HorizontalPosition): boolean {
+  return altitudeDeg > MOON_HORIZON_DEG;
+}
+
 function computeMoonPath(instantMs: number, coordinates: Coordinates): HorizontalPosition[] {
   const getPosition = (step: number): HorizontalPosition =>
     computeMoonHorizontal(instantMs + step * PATH_STEP_MS, coordinates);
-  const isUp = (step: number): boolean => getPosition(step).altitudeDeg > MOON_HORIZON_DEG;
 
   let step = 0;
-  while (step < MAX_PATH_STEP_COUNT && !isUp(step)) step++;
-  while (step > -MAX_PATH_STEP_COUNT && isUp(step - 1)) step--;
+  while (step < MAX_PATH_STEP_COUNT && !isMoonUp(getPosition(step))) step++;
+  while (step > -MAX_PATH_STEP_COUNT && isMoonUp(getPosition(step - 1))) step--;
   const path: HorizontalPosition[] = [];
-  while (path.length < MAX_PATH_STEP_COUNT && isUp(step)) path.push(getPosition(step++));
+  while (path.length < MAX_PATH_STEP_COUNT) {
+    const position = getPosition(step++);
+    if (!isMoonUp(position)) break;
+    path.push(position);
+  }
   return path;
 }
 
@@ -41,7 +48,7 @@ export function computeSkyState(instantMs: number, coordinates: Coordinates): Sk
   return {
     period: getSkyPeriod(sun.altitudeDeg),
     sun: { ...sun, isUp: sun.altitudeDeg > SUN_HORIZON_DEG },
-    moon: { ...moon, ...computeMoonPhase(instantMs), isUp: moon.altitudeDeg > MOON_HORIZON_DEG },
+    moon: { ...moon, ...computeMoonPhase(instantMs), isUp: isMoonUp(moon) },
     moonPath: computeMoonPath(instantMs, coordinates),
   };
 }

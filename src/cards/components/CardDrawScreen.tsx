@@ -17,7 +17,7 @@ import { useBottomPadding } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { colors, SCREEN_PADDING } from "@/ui/theme";
 import { offerCards, pickCard } from "../cardActions";
-import { useCardWidths } from "../cardLayout";
+import { CARD_CAPTION_HEIGHT, useCardWidths } from "../cardLayout";
 import { CardDisclaimer } from "./CardCaption";
 import { CardFace } from "./CardFace";
 import { UNREADABLE_DRAW_MESSAGE } from "./CardSlot";
@@ -101,5 +101,5 @@ export function CardDrawScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: "space-between", gap: 14, paddingHorizontal: SCREEN_PADDING },
   title: { letterSpacing: 3 },
-  deck: { alignItems: "center", paddingBottom: 126 },
+  deck: { alignItems: "center", paddingBottom: CARD_CAPTION_HEIGHT },
 });

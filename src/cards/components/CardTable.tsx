@@ -11,7 +11,7 @@ import { useSoundEffects } from "@/settings/hooks/useSound";
 import type { CardDraw } from "@/storage/records";
 import { Text } from "@/ui/Text";
 import { colors } from "@/ui/theme";
-import { CARD_ASPECT_RATIO, useCardWidths } from "../cardLayout";
+import { CARD_ASPECT_RATIO, CARD_CAPTION_HEIGHT, useCardWidths } from "../cardLayout";
 import { CardCaption } from "./CardCaption";
 import { OfferedCard } from "./OfferedCard";
 
@@ -78,5 +78,5 @@ export function CardTable({ draw: { offeredIds, cardId }, onPick }: CardTablePro
 
 const styles = StyleSheet.create({
   table: { alignItems: "center" },
-  caption: { minHeight: 126, alignSelf: "stretch" },
+  caption: { minHeight: CARD_CAPTION_HEIGHT, alignSelf: "stretch" },
 });

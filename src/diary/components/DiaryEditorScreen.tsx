@@ -34,7 +34,7 @@ function DiaryEditor({ date }: { date: string }): ReactElement {
 
   const hasFailed = isUnreadable(line) || (!isOpenedOnDate && sheet.status === "failed");
   const isLoading = line.status === "loading" || sheet.status === "loading";
-  const retry = (): void => void loadRecords(store, [SHEETS.locate(date), DIARY_LINES.locate(date)]);
+  const reloadRecords = (): void => void loadRecords(store, [SHEETS.locate(date), DIARY_LINES.locate(date)]);
   return (
     <PaperDialog position="top">
       <Text variant="strong" size={17} role="heading" maxScale={1.5}>
@@ -43,7 +43,7 @@ function DiaryEditor({ date }: { date: string }): ReactElement {
       {hasFailed && (
         <ErrorBanner
           message={UNREADABLE_LINE_MESSAGE}
-          action={line.status === "invalid" ? undefined : { label: "再試行", onPress: retry }}
+          action={line.status === "invalid" ? undefined : { label: "再試行", onPress: reloadRecords }}
           style={styles.status}
         />
       )}

@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from "react";
-import Svg, { Circle, ClipPath, Defs, G, Path, RadialGradient, Text } from "react-native-svg";
+import Svg, { Circle, ClipPath, Defs, G, Path, RadialGradient } from "react-native-svg";
 import { renderStops } from "@/ui/Gradient";
 import { colors, fonts } from "@/ui/theme";
 import { createDiscsPath, DOME_RADIUS, getAltitudeRadius, projectToDome } from "../domeProjection";
@@ -7,6 +7,7 @@ import { SKY_PALETTES } from "../skyPalette";
 import type { SkyState } from "../skyState";
 import type { StarChart } from "../starChart";
 import { DomeMoon, DomeSun, Glow, MoonriseMarker } from "./DomeBodies";
+import { DomeLabel } from "./DomeLabel";
 import { DomeStars } from "./DomeStars";
 
 const VIEW_RADIUS = DOME_RADIUS + 27;
@@ -69,17 +70,15 @@ export function Dome({ sky, starChart }: { sky: SkyState; starChart: StarChart |
       {moon.isUp ? <DomeMoon sky={sky} /> : <MoonriseMarker sky={sky} />}
       {sun.isUp && <DomeSun sky={sky} />}
       {COMPASS_POINTS.map(({ name, x, y }) => (
-        <Text
+        <DomeLabel
           key={name}
-          x={x}
-          y={y + COMPASS_SIZE * 0.38}
+          center={{ x, y }}
           fontFamily={fonts.bold}
           fontSize={COMPASS_SIZE}
           fill={palette.text}
-          textAnchor="middle"
         >
           {name}
-        </Text>
+        </DomeLabel>
       ))}
     </Svg>
   );

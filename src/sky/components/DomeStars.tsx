@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { G, Path, Text } from "react-native-svg";
+import { G, Path } from "react-native-svg";
 import { colors, fonts } from "@/ui/theme";
 import { createDiscsPath, type DomePoint } from "../domeProjection";
 import { LABEL_FONT_SIZE, layOutFigureLabels } from "../figureLabels";
 import type { StarChart } from "../starChart";
+import { DomeLabel } from "./DomeLabel";
 
 const FAINT_MAGNITUDE = 3;
 
@@ -39,17 +40,15 @@ export function DomeStars({
         fill={colors.paper}
       />
       {labels.map(({ name, x, y }) => (
-        <Text
+        <DomeLabel
           key={name}
-          x={x}
-          y={y + LABEL_FONT_SIZE * 0.38}
+          center={{ x, y }}
           fontFamily={fonts.regular}
           fontSize={LABEL_FONT_SIZE}
           fill={colors.textOnDarkSecondary}
-          textAnchor="middle"
         >
           {name}
-        </Text>
+        </DomeLabel>
       ))}
     </G>
   );
